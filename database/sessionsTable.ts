@@ -1,0 +1,65 @@
+import type { SqlExecutor, SqlParameters } from '@/device/types';
+import { AppError } from '@/domain/errors';
+import { toPlateKey } from '@/domain/plate';
+import type { ActiveSession, CheckoutFields, ParkingSession, VoidFields } from '@/domain/session';
+import { selectSessions } from './sessionSql';
+
+export class SessionsTable {
+  constructor(private readonly sql: SqlExecutor) {}
+
+  async findById(id: string): Promise<ParkingSession | null> {
+    const [session] = await selectSessions(this.sql, 'WHERE id = $id', { id });
+    return session ?? null;
+  }
+
+  async findByTicketCode(ticketCode: string): Promise<ParkingSession | null> {
+    const [session] = await selectSessions(this.sql, 'WHERE ticket_code = $ticketCode', { ticketCode });
+    return session ?? null;
+  }
+
+  async findActiveByPlate(siteId: string, normalizedPlate: string): Promise<ActiveSession | null> {
+    const [session] = await selectSessions<ActiveSession>(
+      this.sql,
+      `WHERE site_id = $siteId AND plate_key = $plateKey AND status = 'active'`,
+      { siteId, plateKey: toPlateKey(normalizedPlate) },
+    );
+    return session ?? null;
+  }
+
+  /** Inserts the batch in one statement, because each call crosses to native code. */
+  async insertSessions(sessions: ParkingSession[]): Promise<void> {
+    const rows = sessions.map((session) => ({ ...session, plateKey: toPlateKey(session.plate) }));
+    await this.sql.runStatement(
+      `INSERT INTO sessions (id, site_id, ticket_code, plate, plate_key, vehicle_type, entry_at, entry_user_id, status,
+         exit_at, exit_user_id, fee, payment_method, void_reason, tariff_snapshot)
+       SELECT value ->> 'id', value ->> 'siteId', value ->> 'ticketCode', value ->> 'plate', value ->> 'plateKey',
+         value ->> 'vehicleType', value ->> 'entryAt', value ->> 'entryUserId', value ->> 'status', value ->> 'exitAt',
+         value ->> 'exitUserId', value ->> 'fee', value ->> 'paymentMethod', value ->> 'voidReason',
+         value ->> 'tariffSnapshot'
+       FROM json_each($rows)`,
+      { rows: JSON.stringify(rows) },
+    );
+  }
+
+  markCompleted(id: string, fields: CheckoutFields): Promise<void> {
+    return this.closeSession(
+      `status = 'completed', fee = $fee, payment_method = $paymentMethod, tariff_snapshot = $tariffSnapshot`,
+      { ...fields, id, tariffSnapshot: JSON.stringify(fields.tariffSnapshot) },
+    );
+  }
+
+  markVoided(id: string, fields: VoidFields): Promise<void> {
+    return this.closeSession(`status = 'voided', void_reason = $voidReason`, { ...fields, id });
+  }
+
+  private async closeSession(assignments: string, parameters: SqlParameters): Promise<void> {
+    const changedRowCount = await this.sql.runStatement(
+      `UPDATE sessions SET ${assignments}, exit_at = $exitAt, exit_user_id = $exitUserId
+       WHERE id = $id AND status = 'active'`,
+      parameters,
+    );
+    if (changedRowCount !== 1) {
+      throw new AppError('sessionNotFound', `Cannot close session ${parameters.id}: no active session has this id`);
+    }
+  }
+}

@@ -1,0 +1,52 @@
+import type { SqlExecutor } from '@/device/types';
+import type { PasswordCredential, User } from '@/domain/user';
+import { getSingleRow } from './getSingleRow';
+
+interface UserRow extends Omit<User, 'active' | 'siteIds'> {
+  active: number;
+  siteIds: string;
+}
+
+const SELECT_USERS = `
+  SELECT id, username, role, active, created_at AS createdAt,
+    (SELECT json_group_array(site_id) FROM user_sites WHERE user_id = users.id) AS siteIds
+  FROM users`;
+
+function toUser(row: UserRow): User {
+  return { ...row, active: row.active === 1, siteIds: JSON.parse(row.siteIds) as string[] };
+}
+
+export class UsersTable {
+  constructor(private readonly sql: SqlExecutor) {}
+
+  async listUsers(): Promise<User[]> {
+    const rows = await this.sql.getRows<UserRow>(`${SELECT_USERS} ORDER BY created_at, rowid`);
+    return rows.map(toUser);
+  }
+
+  async findById(id: string): Promise<User | null> {
+    const [row] = await this.sql.getRows<UserRow>(`${SELECT_USERS} WHERE id = $id`, { id });
+    return row ? toUser(row) : null;
+  }
+
+  getCredential(id: string): Promise<PasswordCredential> {
+    return getSingleRow(this.sql, 'SELECT password_hash AS passwordHash, salt FROM users WHERE id = $id', { id });
+  }
+
+  /** Runs several statements: call it inside a transaction. */
+  async insertUser({ siteIds, ...user }: User, credential: PasswordCredential): Promise<void> {
+    await this.sql.runStatement(
+      `INSERT INTO users (id, username, password_hash, salt, role, active, created_at)
+       VALUES ($id, $username, $passwordHash, $salt, $role, $active, $createdAt)`,
+      { ...user, ...credential, active: Number(user.active) },
+    );
+    await this.assignSites(user.id, siteIds);
+  }
+
+  private async assignSites(userId: string, siteIds: string[]): Promise<void> {
+    await this.sql.runStatement(
+      'INSERT INTO user_sites (user_id, site_id) SELECT $userId, value FROM json_each($siteIds)',
+      { userId, siteIds: JSON.stringify(siteIds) },
+    );
+  }
+}

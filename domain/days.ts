@@ -1,0 +1,35 @@
+import { addDays, eachDayOfInterval, lightFormat, startOfDay } from 'date-fns';
+
+/** ISO times; `startAt` is inclusive and `endAt` exclusive. */
+export interface TimeInterval {
+  startAt: string;
+  endAt: string;
+}
+
+/** One local day. `date` is its calendar date, as yyyy-MM-dd. */
+export interface LocalDay extends TimeInterval {
+  date: string;
+}
+
+export interface DayTotals {
+  date: string;
+  entryCount: number;
+  exitCount: number;
+  income: number;
+}
+
+export function toLocalDate(time: Date): string {
+  return lightFormat(time, 'yyyy-MM-dd');
+}
+
+/** The whole local days from the day of `first` to the day of `last`, both included. */
+export function toDayInterval(first: Date, last: Date): TimeInterval {
+  return { startAt: startOfDay(first).toISOString(), endAt: startOfDay(addDays(last, 1)).toISOString() };
+}
+
+export function listLocalDays(first: Date, last: Date): LocalDay[] {
+  return eachDayOfInterval({ start: first, end: last }).map((day) => ({
+    date: toLocalDate(day),
+    ...toDayInterval(day, day),
+  }));
+}

@@ -1,0 +1,33 @@
+import type { FeeLine } from './fee';
+import { formatAmount, formatDuration, formatNumber } from './format';
+import type { TariffRules } from './tariff';
+
+export function formatFeeLine(line: FeeLine): string {
+  const label = formatCharge(line);
+  return line.dayNumber === undefined ? label : `Day ${line.dayNumber} · ${label.toLowerCase()}`;
+}
+
+function formatCharge(line: FeeLine): string {
+  switch (line.kind) {
+    case 'grace':
+      return line.graceMinutes === 0 ? 'Under 1 min' : `Grace period · up to ${formatDuration(line.graceMinutes)}`;
+    case 'flat':
+      return 'Flat rate';
+    case 'fullDays':
+      if (line.dayCount > 1) return `${formatNumber(line.dayCount)} days × ${formatNumber(line.dayAmount)}`;
+      return line.isCapped ? 'Day 1 · daily cap' : 'Day 1 · full day';
+    case 'dailyCap':
+      return 'Daily cap';
+    case 'firstPeriod':
+      return `First ${formatDuration(line.periodMinutes)}`;
+    case 'nextPeriods':
+      return `Next ${formatDuration(line.durationMinutes)} · ${formatNumber(line.periodCount)} × ${formatNumber(line.periodAmount)}`;
+  }
+}
+
+/** The price that an attendant quotes at entry, such as "Rp 2,000 first hour". */
+export function formatEntryPrice(tariff: TariffRules, currency: string): string {
+  if (tariff.mode === 'flat') return `${formatAmount(tariff.flatAmount, currency)} flat`;
+  const period = tariff.firstMinutes === 60 ? 'hour' : formatDuration(tariff.firstMinutes);
+  return `${formatAmount(tariff.firstAmount, currency)} first ${period}`;
+}

@@ -1,0 +1,102 @@
+import { subDays } from 'date-fns';
+import type { Tables } from '@/database/repo';
+import type { Crypto } from '@/device/types';
+import { AppError } from '@/domain/errors';
+import { normalizePlate, parsePlate, type PlateSuggestion } from '@/domain/plate';
+import { toSearchKey } from '@/domain/search';
+import { type ActiveSession, buildActiveSession, type ParkingSession } from '@/domain/session';
+import type { SiteTariffs } from '@/domain/tariff';
+import { generateTicketCode } from '@/domain/ticketCode';
+import type { User } from '@/domain/user';
+import type { VehicleType } from '@/domain/vehicle';
+import { assertSiteAccess, getOpenSite, type SiteInput } from './access';
+import type { Dependencies } from './dependencies';
+
+const MIN_SUGGESTION_KEY_LENGTH = 3;
+const MAX_SUGGESTION_COUNT = 3;
+const SUGGESTION_WINDOW_DAYS = 30;
+
+interface PlateInput extends SiteInput {
+  plate: string;
+}
+
+interface EntryInput extends PlateInput {
+  vehicleType: VehicleType;
+}
+
+export interface EntryOverview {
+  tariffs: SiteTariffs;
+  activeCounts: Record<VehicleType, number>;
+  lastEntry: ParkingSession | null;
+}
+
+interface PlateMatches {
+  duplicate: ActiveSession | null;
+  suggestions: PlateSuggestion[];
+}
+
+export async function getEntryOverview(
+  { repo }: Dependencies,
+  currentUser: User,
+  { siteId }: SiteInput,
+): Promise<EntryOverview> {
+  assertSiteAccess(currentUser, siteId);
+  return {
+    tariffs: await repo.tariffs.getSiteTariffs(siteId),
+    activeCounts: await repo.totals.countActiveSessions(siteId),
+    lastEntry: await repo.gate.findLastEntry(siteId),
+  };
+}
+
+export async function findPlateMatches(
+  { repo, clock }: Dependencies,
+  currentUser: User,
+  { siteId, plate }: PlateInput,
+): Promise<PlateMatches> {
+  assertSiteAccess(currentUser, siteId);
+  const duplicate = await repo.sessions.findActiveByPlate(siteId, normalizePlate(plate));
+  const searchKey = toSearchKey(plate) ?? '';
+  if (duplicate || searchKey.length < MIN_SUGGESTION_KEY_LENGTH) return { duplicate, suggestions: [] };
+
+  const exitedSince = subDays(clock.getTime(), SUGGESTION_WINDOW_DAYS).toISOString();
+  const suggestions = await repo.gate.listPlateSuggestions({
+    siteId,
+    searchKey,
+    exitedSince,
+    limit: MAX_SUGGESTION_COUNT,
+  });
+  return { duplicate, suggestions };
+}
+
+export async function recordEntry(
+  { repo, clock, crypto }: Dependencies,
+  currentUser: User,
+  input: EntryInput,
+): Promise<ActiveSession> {
+  const plate = parsePlate(input.plate);
+  return repo.runTransaction(async (tables) => {
+    const site = await getOpenSite(tables, currentUser, input.siteId);
+    const duplicate = await tables.sessions.findActiveByPlate(site.id, plate);
+    if (duplicate) throw new AppError('duplicatePlate', `Plate "${plate}" has active session ${duplicate.id}`);
+
+    const session = buildActiveSession({
+      id: crypto.createId(),
+      siteId: site.id,
+      ticketCode: await generateUnusedTicketCode(tables, crypto),
+      plate,
+      vehicleType: input.vehicleType,
+      entryAt: clock.getTime().toISOString(),
+      entryUserId: currentUser.id,
+    });
+    await tables.sessions.insertSessions([session]);
+    return session;
+  });
+}
+
+async function generateUnusedTicketCode(tables: Tables, crypto: Crypto): Promise<string> {
+  let ticketCode: string;
+  do {
+    ticketCode = generateTicketCode(crypto.getRandomBytes);
+  } while (await tables.sessions.findByTicketCode(ticketCode));
+  return ticketCode;
+}
