@@ -1,0 +1,53 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { PillButton } from '@/components/buttons/PillButton';
+import { ParkedCard } from '@/components/cards/ParkedCard';
+import { StatCard } from '@/components/cards/StatCard';
+import { TotalsChartCard } from '@/components/charts/TotalsChartCard';
+import { QueryContent } from '@/components/feedback/QueryContent';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { TabHeader } from '@/components/layout/TabHeader';
+import { formatAmount, formatNumber } from '@/domain/format';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { selectCurrency, selectCurrentSite } from '@/store/accountSlice';
+import { gateApi } from '@/store/gateApi';
+import { useAppSelector } from '@/store/hooks';
+
+export default function DashboardScreen(): ReactElement {
+  const router = useRouter();
+  const site = useAppSelector(selectCurrentSite);
+  const currency = useAppSelector(selectCurrency);
+  const query = useScreenQuery(gateApi.useGetDashboardQuery, { siteId: site.id });
+
+  return (
+    <Screen isTab header={<TabHeader title="Dashboard" />}>
+      <QueryContent query={query} skeletonHeights={[172, 69, 69, 210]}>
+        {({ hasSessions, activeCounts, days, monthIncome }) => {
+          const { entryCount = 0, exitCount = 0, income = 0 } = days.at(-1) ?? {};
+          return (
+            <>
+              <ParkedCard
+                activeCounts={activeCounts}
+                capacity={site.capacity}
+                onPress={() => router.navigate('/parked')}
+              />
+              {!hasSessions && (
+                <PillButton icon="plus" label="Record first entry" onPress={() => router.navigate('/entry')} />
+              )}
+              <Row>
+                <StatCard label="Entries today" value={formatNumber(entryCount)} />
+                <StatCard label="Exits today" value={formatNumber(exitCount)} />
+              </Row>
+              <Row>
+                <StatCard label="Income today" value={formatAmount(income, currency)} />
+                <StatCard label="This month" value={formatAmount(monthIncome, currency)} />
+              </Row>
+              <TotalsChartCard title="Last 7 days" days={days} />
+            </>
+          );
+        }}
+      </QueryContent>
+    </Screen>
+  );
+}

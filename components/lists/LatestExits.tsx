@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/cards/Card';
+import { QueryContent } from '@/components/feedback/QueryContent';
+import { SectionLabel } from '@/components/text/SectionLabel';
+import { calculateDurationMinutes } from '@/domain/fee';
+import { formatDuration, formatShortDateTime } from '@/domain/format';
+import type { CompletedSession } from '@/domain/session';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { gateApi } from '@/store/gateApi';
+import { FinishedSessionRow } from './FinishedSessionRow';
+import { ListRow } from './ListRow';
+
+function formatExit({ entryAt, exitAt }: CompletedSession, now: Date): string {
+  return `${formatShortDateTime(exitAt, now)} · ${formatDuration(calculateDurationMinutes(entryAt, exitAt))}`;
+}
+
+export function LatestExits({ siteId }: { siteId: string }): ReactElement {
+  const now = useCurrentMinute();
+  const query = useScreenQuery(gateApi.useListLatestExitsQuery, { siteId });
+  return (
+    <>
+      <SectionLabel>Latest exits</SectionLabel>
+      <QueryContent query={query} skeletonHeights={[184]}>
+        {(sessions) => (
+          <Card>
+            {sessions.length === 0 && (
+              <ListRow icon="history" title="No exits yet" subtitle="Scan a ticket to record the first one." />
+            )}
+            {sessions.map((session) => (
+              <FinishedSessionRow key={session.id} session={session} subtitle={formatExit(session, now)} />
+            ))}
+          </Card>
+        )}
+      </QueryContent>
+    </>
+  );
+}

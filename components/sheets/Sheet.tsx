@@ -1,0 +1,78 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsInSheetContext } from '@/components/inputs/BaseTextInput';
+import { AppText } from '@/components/text/AppText';
+import { ANIMATION_MS, RADIUS, SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/useColors';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+
+const ANIMATION_CONFIG = { duration: ANIMATION_MS };
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Blocks every way of closing the sheet, while its action is running. */
+  isLocked?: boolean;
+  children: ReactNode;
+}
+
+function ClosingBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Close" />;
+}
+
+function LockedBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} pressBehavior={0} />
+  );
+}
+
+/** Open for as long as it is mounted. `children` render in a portal, outside the screen's navigation context. */
+export function Sheet({ title, onClose, isLocked, children }: SheetProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => Keyboard.dismiss(), []);
+  useHardwareBack(() => !isLocked && onClose());
+
+  return (
+    <Portal>
+      <Animated.View role="dialog" aria-modal exiting={FadeOut.duration(ANIMATION_MS)} style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          accessible={false}
+          animationConfigs={ANIMATION_CONFIG}
+          topInset={insets.top + SPACING.small}
+          enablePanDownToClose={!isLocked}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          backdropComponent={isLocked ? LockedBackdrop : ClosingBackdrop}
+          backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
+          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textMuted }]}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.page }]}
+          >
+            <AppText role="heading" size="heading" font="bold" align="center">
+              {title}
+            </AppText>
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: 0, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  handle: { width: 44, opacity: 0.4 },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.page, paddingTop: 4 },
+});

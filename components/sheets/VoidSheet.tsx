@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { FilterPill } from '@/components/buttons/FilterPill';
+import { PillButton } from '@/components/buttons/PillButton';
+import { Card } from '@/components/cards/Card';
+import { ErrorNotice } from '@/components/feedback/ErrorNotice';
+import { TextField } from '@/components/inputs/TextField';
+import { PillRow } from '@/components/layout/PillRow';
+import { AppText } from '@/components/text/AppText';
+import { formatCount } from '@/domain/format';
+import { type ActiveSession, voidSchema } from '@/domain/session';
+import { useForm } from '@/hooks/useForm';
+import { gateApi } from '@/store/gateApi';
+import { useAppDispatch } from '@/store/hooks';
+import { showToast } from '@/store/toastSlice';
+import { Sheet } from './Sheet';
+
+const COMMON_REASONS = ['Wrong plate', 'Wrong type', 'Missed exit'];
+
+interface VoidFormProps {
+  sessions: ActiveSession[];
+  onVoided(): void;
+}
+
+function formatSubject(sessions: ActiveSession[]): string {
+  const [firstSession] = sessions;
+  return firstSession && sessions.length === 1 ? firstSession.plate : formatCount(sessions.length, 'entry', 'entries');
+}
+
+function VoidForm({ sessions, onVoided }: VoidFormProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const [voidSessions] = gateApi.useVoidSessionsMutation();
+  const form = useForm(voidSchema, { reason: '' }, async ({ reason }) => {
+    await voidSessions({ sessionIds: sessions.map(({ id }) => id), reason }).unwrap();
+    onVoided();
+    dispatch(showToast({ tone: 'success', title: `${formatSubject(sessions)} voided` }));
+  });
+
+  return (
+    <>
+      <AppText color="textMuted" align="center">
+        No fee is charged, and the record stays in History. This cannot be undone.
+      </AppText>
+      <PillRow>
+        {COMMON_REASONS.map((reason) => (
+          <FilterPill
+            key={reason}
+            label={reason}
+            isSelected={form.values.reason === reason}
+            onPress={() => form.setValue('reason', reason)}
+          />
+        ))}
+      </PillRow>
+      <Card>
+        <TextField label="Reason" autoCapitalize="sentences" {...form.getFieldProps('reason')} onSubmit={form.submit} />
+      </Card>
+      <ErrorNotice error={form.submitError} />
+      <PillButton variant="danger" label="Void" isLoading={form.isSubmitting} onPress={form.submit} />
+    </>
+  );
+}
+
+export function VoidSheet({ onClose, ...formProps }: VoidFormProps & { onClose(): void }): ReactElement {
+  return (
+    <Sheet title={`Void ${formatSubject(formProps.sessions)}?`} onClose={onClose}>
+      <VoidForm {...formProps} />
+    </Sheet>
+  );
+}

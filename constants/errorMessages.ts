@@ -1,0 +1,45 @@
+import { type ErrorCode, type ErrorDetails, toAppError } from '@/domain/errors';
+
+interface ErrorText {
+  title: string;
+  message: string;
+}
+
+const ERROR_TEXTS: Record<ErrorCode, ErrorText | ((details: ErrorDetails) => ErrorText)> = {
+  unexpected: { title: 'Something went wrong', message: 'Please try again.' },
+  invalidInput: ({ text }) => ({ title: 'Check what you typed', message: `${text}.` }),
+  accessDenied: { title: 'Not allowed', message: 'Ask an admin to do this for you.' },
+  databaseOpenFailed: {
+    title: 'Could not open your records',
+    message: 'Nothing was deleted. Try again, or restart the phone.',
+  },
+  databaseTooNew: { title: 'Update Palang', message: 'A newer version saved these records. Install it to open them.' },
+  databaseFailed: { title: 'Could not reach your records', message: 'Nothing was changed. Please try again.' },
+  diskFull: { title: 'Storage is full', message: 'Nothing was changed. Free some space, then try again.' },
+  secureStoreFailed: { title: 'Could not update who is signed in', message: 'Try again, or restart the phone.' },
+  fileWriteFailed: { title: 'Could not write the file', message: 'Your records are unchanged. Please try again.' },
+  shareFailed: { title: 'Could not share', message: 'Nothing was sent. Please try again.' },
+  printFailed: { title: 'Could not print', message: 'Check the printer, then try again.' },
+  cameraFailed: { title: 'Camera did not start', message: 'Close other apps that use it. Search works without it.' },
+  setupCompleted: { title: 'Palang is already set up', message: 'Restart the app and sign in.' },
+  invalidCredentials: { title: 'Wrong username or password', message: 'Check both and try again.' },
+  signInLocked: { title: 'Too many attempts', message: 'Try again in a minute.' },
+  userDeactivated: { title: 'This account is deactivated', message: 'An admin can turn it back on.' },
+  siteNotFound: { title: 'Site not found', message: 'It may have been deleted.' },
+  siteArchived: { title: 'This site is archived', message: 'An admin can reopen it.' },
+  duplicatePlate: { title: 'Already parked', message: 'This plate has not left yet.' },
+  sessionNotFound: { title: 'Ticket not found', message: 'Search for the plate instead.' },
+  sessionActive: { title: 'Still parked', message: 'The receipt is ready after checkout.' },
+  sessionCompleted: { title: 'Already exited', message: 'This ticket has been checked out.' },
+  sessionVoided: { title: 'Ticket voided', message: 'An admin cancelled this entry.' },
+};
+
+export function getErrorCodeText(code: ErrorCode, details: ErrorDetails = {}): ErrorText {
+  const text = ERROR_TEXTS[code];
+  return typeof text === 'function' ? text(details) : text;
+}
+
+export function getErrorText(error: unknown): ErrorText {
+  const { code, details } = toAppError(error);
+  return getErrorCodeText(code, details);
+}

@@ -1,0 +1,16 @@
+import { BackHandler, TextInput } from 'react-native';
+
+// BottomSheetTextInput calls this on blur, and react-native-web lacks it.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+// Escape stands in for Android's back button.
+const backHandlers: (() => unknown)[] = [];
+Object.assign(BackHandler, {
+  addEventListener(_eventName: string, handler: () => unknown) {
+    backHandlers.push(handler);
+    return { remove: () => backHandlers.splice(backHandlers.indexOf(handler), 1) };
+  },
+});
+document.addEventListener('keyup', ({ key }) => {
+  if (key === 'Escape') backHandlers.findLast((handler) => handler());
+});
