@@ -1,0 +1,27 @@
+import { formatAmount, formatDuration, formatShortDateTime } from '@/domain/format';
+
+it.each([
+  [0, 'IDR', 'Rp\u00A00'],
+  [999_999_999, 'IDR', 'Rp\u00A0999,999,999'],
+  [1_000, 'MYR', 'MYR\u00A01,000'],
+])('formats %d %s', (amount, currency, expectedText) => {
+  expect(formatAmount(amount, currency)).toBe(expectedText);
+});
+
+it.each([
+  [0, '0 min'],
+  [60, '1 h'],
+  [130, '2 h 10 min'],
+  [1443, '1 d 3 min'],
+  [1800, '1 d 6 h'],
+])('formats %d minutes as %s', (durationMinutes, expectedText) => {
+  expect(formatDuration(durationMinutes)).toBe(expectedText);
+});
+
+it.each([
+  ['2027-01-08T00:05+07:00', '00:05'],
+  ['2027-01-07T23:59+07:00', '7 Jan, 23:59'],
+  ['2026-12-31T13:00+07:00', '31 Dec 2026, 13:00'],
+])('formats %s as %s on 8 January 2027', (time, expectedText) => {
+  expect(formatShortDateTime(time, new Date('2027-01-08T06:30+07:00'))).toBe(expectedText);
+});

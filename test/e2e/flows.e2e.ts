@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import decodeQrCode from 'jsqr';
+import { PNG } from 'pngjs';
+import { launchPreviewBrowser } from './support/previewBrowser';
+import { openPreviewPage } from './support/previewPage';
+import { completeSetup, recordEntry, signIn } from './support/steps';
+
+let previewBrowser;
+
+before(async () => {
+  previewBrowser = await launchPreviewBrowser();
+});
+after(() => previewBrowser.close());
+
+/** Declares a flow that also fails on a console error, or on a request that leaves localhost. */
+function testFlow(title, options, runFlow) {
+  test(title, async () => {
+    const app = await openPreviewPage(previewBrowser, options);
+    try {
+      await runFlow(app);
+    } finally {
+      await app.page.context().close();
+      assert.deepEqual(app.problems, []);
+    }
+  });
+}
+
+function decodeQrText(pngBytes) {
+  const { data, width, height } = PNG.sync.read(pngBytes);
+  return decodeQrCode(new Uint8ClampedArray(data), width, height)?.data;
+}
+
+for (const colorScheme of ['light', 'dark']) {
+  testFlow(
+    `checks out a ticket decoded from a ${colorScheme} screenshot, and keeps the income after a reload`,
+    { datasetName: 'empty', colorScheme },
+    async (app) => {
+      await completeSetup(app);
+      await recordEntry(app, 'b 1234  xy');
+      const qrText = decodeQrText(await app.getLabel('Ticket QR code').screenshot({ animations: 'disabled' }));
+      assert.match(qrText, /^PKR1\|[A-Z0-9]{8}\|[0-9a-f-]{36}$/);
+
+      await app.pressControl('Done');
+      await app.callControl('advanceClock', 130);
+      await app.pressControl('Go to Exit');
+      await app.presentCode(qrText);
+      await app.pressControl('Confirm · Rp 4,000');
+      await app.waitForText('Paid Rp 4,000 in cash');
+
+      await app.page.reload();
+      await app.pressControl('Dashboard');
+      await app.getLabel('Income today: Rp 4,000').waitFor();
+    },
+  );
+}
+
+testFlow('focuses an empty plate field after Done', {}, async (app) => {
+  await recordEntry(app, 'Z 1 Z');
+  await app.pressControl('Done');
+
+  assert.equal(await app.page.locator('input[aria-label="Plate number"]:focus').inputValue(), '');
+});
+
+testFlow('voids an entry from the sheets of Checkout', {}, async (app) => {
+  await app.pressControl(/^Parked now/);
+  await app.pressControl(/ · 37 min/);
+  await app.pressControl('More');
+  await app.pressControl('Void entry');
+  await app.fillField('Reason', 'Typed twice');
+  await app.pressControl('Void');
+
+  await app.waitForText(/ voided$/);
+});
+
+testFlow('keeps an attendant signed in after a reload', {}, async (app) => {
+  await app.pressControl('Settings');
+  await app.pressControl('Sign out');
+  await signIn(app, 'evening');
+  await app.waitForText('Corner Minimarket');
+
+  await app.page.reload();
+
+  await app.waitForText('Corner Minimarket');
+});

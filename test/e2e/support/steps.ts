@@ -1,0 +1,34 @@
+import { TEST_PASSWORD } from '@/dev/testLogins';
+
+export const IO_ERROR = 'disk I/O error';
+export const DISK_FULL_ERROR = 'database or disk is full';
+
+export async function fillSetup(app) {
+  await app.fillField('Site name', 'North Gate');
+  await app.fillField('Username', 'owner');
+  await app.fillField('Password', TEST_PASSWORD);
+  await app.fillField('Repeat password', TEST_PASSWORD);
+}
+
+export async function completeSetup(app) {
+  await fillSetup(app);
+  await app.pressControl('Get started');
+  await app.waitForText('Record first entry');
+}
+
+export async function signIn(app, username, password = TEST_PASSWORD) {
+  await app.fillField('Username', username);
+  await app.fillField('Password', password);
+  await app.pressControl('Sign in');
+}
+
+export async function pressControls(app, ...names) {
+  for (const name of names) await app.pressControl(name);
+}
+
+export async function recordEntry(app, plate) {
+  await app.pressControl('Entry');
+  await app.fillField('Plate number', plate);
+  await app.pressControl('Save');
+  await app.waitForText('Parking ticket');
+}
