@@ -25,6 +25,27 @@ const ERROR_TEXTS: Record<ErrorCode, ErrorText | ((details: ErrorDetails) => Err
   invalidCredentials: { title: 'Wrong username or password', message: 'Check both and try again.' },
   signInLocked: { title: 'Too many attempts', message: 'Try again in a minute.' },
   userDeactivated: { title: 'This account is deactivated', message: 'An admin can turn it back on.' },
+  userNotFound: { title: 'User not found', message: 'The account may have been deleted.' },
+  userHasSessions: {
+    title: 'Cannot delete this user',
+    message: 'This account has tickets on record, so it can be deactivated but not deleted.',
+  },
+  lastActiveAdmin: {
+    title: 'Palang needs an admin',
+    message: 'This is the only active admin. Add another before you change its role, deactivate it or delete it.',
+  },
+  siteHasSessions: {
+    title: 'Cannot delete this site',
+    message: 'This site has tickets on record, so it can be archived but not deleted.',
+  },
+  siteHasActiveSessions: {
+    title: 'Cannot archive this site',
+    message: 'Vehicles are still parked here. It can be archived once they have left.',
+  },
+  lastOpenSite: {
+    title: 'Palang needs an open site',
+    message: 'This is the only open site, so it cannot be archived or deleted.',
+  },
   siteNotFound: { title: 'Site not found', message: 'It may have been deleted.' },
   siteArchived: { title: 'This site is archived', message: 'An admin can reopen it.' },
   duplicatePlate: { title: 'Already parked', message: 'This plate has not left yet.' },

@@ -55,4 +55,17 @@ export class SitesTable {
       toSiteParameters(site),
     );
   }
+
+  async updateSite(site: Site): Promise<void> {
+    await this.sql.runStatement(
+      `UPDATE sites SET name = $name, site_type = $siteType, motorcycle_capacity = $motorcycleCapacity,
+         car_capacity = $carCapacity, shows_ticket_after_entry = $showsTicketAfterEntry, is_archived = $isArchived
+       WHERE id = $id`,
+      toSiteParameters(site),
+    );
+  }
+
+  async deleteSite(id: string): Promise<void> {
+    await this.sql.runStatement('DELETE FROM sites WHERE id = $id', { id });
+  }
 }

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '@/device/types';
+import { AppError } from '@/domain/errors';
 import type { PasswordCredential, User } from '@/domain/user';
 import { getSingleRow } from './getSingleRow';
 
@@ -24,9 +25,10 @@ export class UsersTable {
     return rows.map(toUser);
   }
 
-  async findById(id: string): Promise<User | null> {
+  async getById(id: string): Promise<User> {
     const [row] = await this.sql.getRows<UserRow>(`${SELECT_USERS} WHERE id = $id`, { id });
-    return row ? toUser(row) : null;
+    if (!row) throw new AppError('userNotFound', `No user has id ${id}`);
+    return toUser(row);
   }
 
   getCredential(id: string): Promise<PasswordCredential> {
@@ -41,6 +43,36 @@ export class UsersTable {
       { ...user, ...credential, active: Number(user.active) },
     );
     await this.assignSites(user.id, siteIds);
+  }
+
+  /** Runs several statements: call it inside a transaction. */
+  async updateUser({ id, username, role, active, siteIds }: User): Promise<void> {
+    const parameters = { id, username, role, active: Number(active) };
+    await this.sql.runStatement(
+      'UPDATE users SET username = $username, role = $role, active = $active WHERE id = $id',
+      parameters,
+    );
+    await this.sql.runStatement('DELETE FROM user_sites WHERE user_id = $id', { id });
+    await this.assignSites(id, siteIds);
+  }
+
+  async updateCredential(id: string, credential: PasswordCredential): Promise<void> {
+    await this.sql.runStatement('UPDATE users SET password_hash = $passwordHash, salt = $salt WHERE id = $id', {
+      ...credential,
+      id,
+    });
+  }
+
+  async deleteUser(id: string): Promise<void> {
+    await this.sql.runStatement('DELETE FROM users WHERE id = $id', { id });
+  }
+
+  async hasSessions(id: string): Promise<boolean> {
+    const rows = await this.sql.getRows(
+      'SELECT 1 FROM sessions WHERE entry_user_id = $id OR exit_user_id = $id LIMIT 1',
+      { id },
+    );
+    return rows.length > 0;
   }
 
   private async assignSites(userId: string, siteIds: string[]): Promise<void> {

@@ -55,8 +55,11 @@ export class SessionSampler {
   /** Ends each code with a base-28 sequence number, because 300,000 random codes often hold a collision. */
   private createTicketCode(): string {
     this.sequenceNumber += 1;
-    const sequenceDigits = Array.from(this.sequenceNumber.toString(28).padStart(4, '0'), (digit) => parseInt(digit, 28));
-    return generateTicketCode(() => Uint8Array.of(...sequenceDigits.map(() => this.pickInteger(0, 256)), ...sequenceDigits));
+    const sequenceDigits = Array.from(this.sequenceNumber.toString(28).padStart(4, '0'), (digit) =>
+      parseInt(digit, 28),
+    );
+    return generateTicketCode(() =>
+      Uint8Array.of(...sequenceDigits.map(() => this.pickInteger(0, 256)), ...sequenceDigits),
+    );
   }
-
 }

@@ -1,4 +1,4 @@
-import type { FeeLine } from './fee';
+import { calculateFee, type FeeLine } from './fee';
 import { formatAmount, formatDuration, formatNumber } from './format';
 import type { TariffRules } from './tariff';
 
@@ -27,7 +27,17 @@ function formatCharge(line: FeeLine): string {
 
 /** The price that an attendant quotes at entry, such as "Rp 2,000 first hour". */
 export function formatEntryPrice(tariff: TariffRules, currency: string): string {
-  if (tariff.mode === 'flat') return `${formatAmount(tariff.flatAmount, currency)} flat`;
+  const amount = formatAmount(calculateStartingAmount(tariff), currency);
+  if (tariff.mode === 'flat') return `${amount} flat`;
   const period = tariff.firstMinutes === 60 ? 'hour' : formatDuration(tariff.firstMinutes);
-  return `${formatAmount(tariff.firstAmount, currency)} first ${period}`;
+  return `${amount} first ${period}`;
+}
+
+export function formatStartingPrice(tariff: TariffRules, currency: string): string {
+  return `${tariff.mode === 'flat' ? 'Flat' : 'From'} ${formatAmount(calculateStartingAmount(tariff), currency)}`;
+}
+
+/** The fee of the shortest paid stay, which dailyCap can make lower than firstAmount. */
+function calculateStartingAmount(tariff: TariffRules): number {
+  return calculateFee({ ...tariff, graceMinutes: 0 }, 1).total;
 }

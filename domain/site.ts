@@ -11,6 +11,8 @@ export const SITE_TYPE_LABELS: Record<SiteType, string> = {
   shop: 'Shop',
 };
 
+export const MAX_CAPACITY = 99_999;
+
 export interface SiteDetails {
   name: string;
   siteType: SiteType;

@@ -1,6 +1,7 @@
 import { ref, string } from 'yup';
 
-export type Role = 'admin' | 'attendant';
+export const ROLES = ['attendant', 'admin'] as const;
+type Role = (typeof ROLES)[number];
 
 export const ROLE_LABELS: Record<Role, string> = { admin: 'Admin', attendant: 'Attendant' };
 
@@ -32,10 +33,10 @@ export const newPasswordFields = {
     .oneOf([ref('password')], 'The passwords do not match'),
 };
 
-export function isSameUsername(first: string, second: string): boolean {
-  return first.trim().toLowerCase() === second.trim().toLowerCase();
-}
-
 export function hasSiteAccess(user: User, siteId: string): boolean {
   return user.role === 'admin' || user.siteIds.includes(siteId);
+}
+
+export function isActiveAdmin(user: User): boolean {
+  return user.active && user.role === 'admin';
 }

@@ -15,6 +15,8 @@ export interface Form<Values> {
   values: Values;
   isDirty: boolean;
   isSubmitting: boolean;
+  /** True while a field that failed a submit is still invalid. */
+  hasRejectedFields: boolean;
   /** The last failure of onSubmit, unless it is shown at a field. */
   submitError: AppError | null;
   submit(): void;
@@ -51,6 +53,7 @@ export function useForm<Values extends FormikValues>(
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
+    hasRejectedFields: (formik.submitCount > 0 && !formik.isValid) || failure?.details.field !== undefined,
     submitError: failure?.details.field === undefined ? failure : null,
     submit: formik.submitForm,
     setValue,

@@ -1,7 +1,7 @@
 import type { Account, SignInInput } from '@/domain/account';
 import { AppError, runWithErrorCode } from '@/domain/errors';
+import { isSameName } from '@/domain/names';
 import { addFailedAttempt, calculateRemainingLockSeconds, INITIAL_SIGN_IN_LOCK } from '@/domain/signInLock';
-import { isSameUsername } from '@/domain/user';
 import { loadAccount } from './account';
 import type { Dependencies } from './dependencies';
 import { verifyPassword } from './passwords';
@@ -22,7 +22,7 @@ export async function signIn(dependencies: Dependencies, { username, password }:
   const remainingSeconds = await getRemainingLockSeconds(dependencies);
   if (remainingSeconds > 0) throw new AppError('signInLocked', `Sign-in is locked for ${remainingSeconds} s`);
 
-  const user = (await repo.users.listUsers()).find((candidate) => isSameUsername(candidate.username, username));
+  const user = (await repo.users.listUsers()).find((candidate) => isSameName(candidate.username, username));
   if (!user || !(await verifyPassword(dependencies, user.id, password))) {
     await repo.runTransaction(async ({ signInLock }) => {
       await signInLock.saveLock(addFailedAttempt(await signInLock.getLock(), clock.getTime()));

@@ -24,7 +24,7 @@ interface EntryInput extends PlateInput {
   vehicleType: VehicleType;
 }
 
-export interface EntryOverview {
+export interface GateOverview {
   tariffs: SiteTariffs;
   activeCounts: Record<VehicleType, number>;
   lastEntry: ParkingSession | null;
@@ -35,11 +35,11 @@ interface PlateMatches {
   suggestions: PlateSuggestion[];
 }
 
-export async function getEntryOverview(
+export async function getGateOverview(
   { repo }: Dependencies,
   currentUser: User,
   { siteId }: SiteInput,
-): Promise<EntryOverview> {
+): Promise<GateOverview> {
   assertSiteAccess(currentUser, siteId);
   return {
     tariffs: await repo.tariffs.getSiteTariffs(siteId),

@@ -46,7 +46,7 @@ export async function getSessionDetail(
   { sessionId }: SessionInput,
 ): Promise<SessionDetail> {
   const session = await getAccessibleSession(repo, currentUser, sessionId);
-  const exitUser = session.exitUserId === null ? null : await repo.users.findById(session.exitUserId);
+  const exitUser = session.exitUserId === null ? null : await repo.users.getById(session.exitUserId);
   return { session, site: await repo.sites.getById(session.siteId), exitUsername: exitUser?.username ?? null };
 }
 

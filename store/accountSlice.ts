@@ -27,6 +27,7 @@ export const accountSlice = createSlice({
   selectors: {
     selectAccount: (state) => state.account,
     selectIsAdmin: (state) => state.account?.currentUser?.role === 'admin',
+    selectTheme: (state) => state.account?.settings.theme ?? 'system',
     selectSites: (state) => requireField(state, 'sites'),
     selectCurrency: (state) => requireField(state, 'settings').currency,
     // These two throw while signed out: the layout of (signed-in) renders no screen then.
@@ -36,5 +37,12 @@ export const accountSlice = createSlice({
 });
 
 export const { setAccount } = accountSlice.actions;
-export const { selectAccount, selectIsAdmin, selectSites, selectCurrency, selectCurrentUser, selectCurrentSite } =
-  accountSlice.selectors;
+export const {
+  selectAccount,
+  selectIsAdmin,
+  selectTheme,
+  selectSites,
+  selectCurrency,
+  selectCurrentUser,
+  selectCurrentSite,
+} = accountSlice.selectors;

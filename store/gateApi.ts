@@ -1,6 +1,6 @@
 import { completeCheckout, createCheckoutQuote } from '@/services/checkout';
 import { getDashboard } from '@/services/dashboard';
-import { findPlateMatches, getEntryOverview, recordEntry } from '@/services/entry';
+import { findPlateMatches, getGateOverview, recordEntry } from '@/services/entry';
 import { listLatestExits, resolveScan } from '@/services/exit';
 import { printSessionPdf, shareSessionPdf, shareTicketImage } from '@/services/sessionDocuments';
 import { getSessionDetail, listActiveSessions, voidSessions } from '@/services/sessions';
@@ -10,7 +10,7 @@ import { createQueryFn } from './queryFn';
 export const gateApi = api.injectEndpoints({
   endpoints: (build) => ({
     getDashboard: build.query({ queryFn: createQueryFn(getDashboard), providesTags: ['Sessions'] }),
-    getEntryOverview: build.query({ queryFn: createQueryFn(getEntryOverview), providesTags: ['Sessions', 'Tariffs'] }),
+    getGateOverview: build.query({ queryFn: createQueryFn(getGateOverview), providesTags: ['Sessions', 'Tariffs'] }),
     findPlateMatches: build.query({ queryFn: createQueryFn(findPlateMatches), providesTags: ['Sessions'] }),
     listActiveSessions: build.query({
       queryFn: createQueryFn(listActiveSessions),

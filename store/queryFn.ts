@@ -1,8 +1,9 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 import { type SerializedAppError, serializeError } from '@/domain/errors';
 import type { User } from '@/domain/user';
+import { loadAccount } from '@/services/account';
 import type { Dependencies } from '@/services/dependencies';
-import { selectCurrentUser } from './accountSlice';
+import { selectCurrentUser, setAccount } from './accountSlice';
 import type { RootState } from './store';
 
 type Service<Input, Result> = (dependencies: Dependencies, currentUser: User, input: Input) => Promise<Result>;
@@ -29,4 +30,14 @@ export function createQueryFn<Result, Input = void>(service: Service<Input, Resu
   return createPublicQueryFn((dependencies, input: Input, { getState }) =>
     service(dependencies, selectCurrentUser(getState() as RootState), input),
   );
+}
+
+/** Like createQueryFn, for a service that can change the user's role, sites or settings. */
+export function createAccountQueryFn<Result, Input = void>(service: Service<Input, Result>): QueryFn<Input, Result> {
+  return createPublicQueryFn(async (dependencies, input: Input, { getState, dispatch }) => {
+    const currentUser = selectCurrentUser(getState() as RootState);
+    const result = await service(dependencies, currentUser, input);
+    dispatch(setAccount(await loadAccount(dependencies, currentUser.id)));
+    return result;
+  });
 }

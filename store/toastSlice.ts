@@ -5,7 +5,8 @@ export interface ToastContent {
   tone: Tone;
   title: string;
   message?: string;
-  link?: { label: string; href: string };
+  /** With `siteId`, the link switches to that site before it opens `href`. */
+  link?: { label: string; href: string; siteId?: string };
 }
 
 interface ToastState {

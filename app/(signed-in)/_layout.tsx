@@ -20,8 +20,8 @@ export default function SignedInLayout(): ReactNode {
       <Screen>
         <EmptyState
           icon="archive-outline"
-          title="Your sites are archived"
-          message="Ask an admin to reopen one, or to add you to another site."
+          title={account.sites.length > 0 ? 'Your sites are archived' : 'Your site was deleted'}
+          message="Ask an admin to add you to an open site."
         >
           <SignOutButton />
         </EmptyState>
@@ -31,6 +31,9 @@ export default function SignedInLayout(): ReactNode {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={account.currentUser.role === 'admin'}>
+        <Stack.Screen name="(admin)" />
+      </Stack.Protected>
     </Stack>
   );
 }

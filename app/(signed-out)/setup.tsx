@@ -4,6 +4,7 @@ import { FilterPill } from '@/components/buttons/FilterPill';
 import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/cards/Card';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
+import { NewPasswordFields } from '@/components/forms/NewPasswordFields';
 import { Logo } from '@/components/icons/Logo';
 import { TextField } from '@/components/inputs/TextField';
 import { PillRow } from '@/components/layout/PillRow';
@@ -67,13 +68,7 @@ export default function SetupScreen(): ReactElement {
       <SectionLabel>Admin account</SectionLabel>
       <Card>
         <TextField label="Username" {...form.getFieldProps('username')} />
-        <TextField isPassword label="Password" {...form.getFieldProps('password')} />
-        <TextField
-          isPassword
-          label="Repeat password"
-          {...form.getFieldProps('passwordConfirmation')}
-          onSubmit={form.submit}
-        />
+        <NewPasswordFields form={form} />
       </Card>
     </Screen>
   );

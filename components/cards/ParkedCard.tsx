@@ -11,7 +11,7 @@ import { VEHICLE_ICONS } from '@/constants/icons';
 import { RADIUS } from '@/constants/layout';
 import { formatNumber } from '@/domain/format';
 import { isAtCapacity, type Site } from '@/domain/site';
-import { VEHICLE_LABELS, VEHICLE_TYPES, type VehicleType } from '@/domain/vehicle';
+import { sumVehicleCounts, VEHICLE_LABELS, VEHICLE_TYPES, type VehicleType } from '@/domain/vehicle';
 import { GradientCard } from './GradientCard';
 
 interface OccupancyProps {
@@ -52,7 +52,7 @@ interface ParkedCardProps {
 }
 
 export function ParkedCard({ activeCounts, capacity, onPress }: ParkedCardProps): ReactElement {
-  const total = formatNumber(activeCounts.motorcycle + activeCounts.car);
+  const total = formatNumber(sumVehicleCounts(activeCounts));
   const countsByType = VEHICLE_TYPES.map(
     (vehicleType) => `${VEHICLE_LABELS[vehicleType].plural}: ${activeCounts[vehicleType]}`,
   );

@@ -7,6 +7,7 @@ import { EmptyState } from './EmptyState';
 const PERMANENT_ERROR_CODES: ErrorCode[] = [
   'accessDenied',
   'siteNotFound',
+  'userNotFound',
   'sessionNotFound',
   'sessionCompleted',
   'sessionVoided',

@@ -4,8 +4,10 @@ import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { OVERLAY_COLORS } from '@/constants/colors';
 import { ANIMATION_MS, RADIUS } from '@/constants/layout';
+import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { dismissToast, selectToast } from '@/store/toastSlice';
+import { sitesApi } from '@/store/sitesApi';
+import { dismissToast, selectToast, type ToastContent } from '@/store/toastSlice';
 import { Notice } from './Notice';
 
 const TOAST_DURATION_MS = 6_000;
@@ -15,6 +17,7 @@ export function Toast(): ReactNode {
   const router = useRouter();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
+  const [switchSite] = sitesApi.useSwitchSiteMutation();
   const toast = useAppSelector((state) => (isFocused ? selectToast(state) : null));
 
   useEffect(() => {
@@ -27,17 +30,18 @@ export function Toast(): ReactNode {
     if (!isFocused) dispatch(dismissToast());
   }, [dispatch, isFocused]);
 
-  function openLink(href: string): void {
+  const openLink = useAction(async ({ href, siteId }: NonNullable<ToastContent['link']>) => {
+    if (siteId) await switchSite({ siteId }).unwrap();
     dispatch(dismissToast());
     router.navigate(href);
-  }
+  });
 
   if (!toast) return null;
   const { id, link, ...content } = toast;
   return (
     <Animated.View key={id} entering={FadeInDown.duration(ANIMATION_MS)} style={styles.toast}>
       <Pressable accessible={false} onPress={() => dispatch(dismissToast())}>
-        <Notice {...content} action={link && { label: link.label, onPress: () => openLink(link.href) }} />
+        <Notice {...content} action={link && { label: link.label, onPress: () => openLink.run(link) }} />
       </Pressable>
     </Animated.View>
   );

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, type TextInput, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/text/AppText';
+import { FieldError } from '@/components/text/FieldError';
 import { SPACING } from '@/constants/layout';
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
 import { FieldButton } from './FieldButton';
@@ -59,11 +60,7 @@ export function TextField({
             style={styles.input}
           />
         </Row>
-        {error !== undefined && (
-          <AppText role="alert" aria-live="polite" size="caption" font="medium" color="error">
-            {error}
-          </AppText>
-        )}
+        <FieldError error={error} />
       </View>
       {isPassword && (
         <FieldButton

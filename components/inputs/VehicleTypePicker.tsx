@@ -12,14 +12,14 @@ import { formatEntryPrice } from '@/domain/feeLabels';
 import { isAtCapacity } from '@/domain/site';
 import { VEHICLE_LABELS, VEHICLE_TYPES, type VehicleType } from '@/domain/vehicle';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import type { EntryOverview } from '@/services/entry';
+import type { GateOverview } from '@/services/entry';
 import { selectCurrency, selectCurrentSite } from '@/store/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 import { OptionTile } from './OptionTile';
 
 interface VehicleTypePickerProps {
   value: VehicleType;
-  overview: EntryOverview | undefined;
+  overview: GateOverview | undefined;
   onChange(vehicleType: VehicleType): void;
 }
 

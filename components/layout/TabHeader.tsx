@@ -1,25 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SiteSwitcher } from '@/components/sheets/SiteSwitcher';
 import { AppText } from '@/components/text/AppText';
-import { selectCurrentSite } from '@/store/accountSlice';
-import { useAppSelector } from '@/store/hooks';
-import { layoutStyles } from './layoutStyles';
+import { SIZES } from '@/constants/layout';
 import { Row } from './Row';
 
 export function TabHeader({ title }: { title: string }): ReactElement {
-  const site = useAppSelector(selectCurrentSite);
   return (
     <Row style={styles.header}>
-      <AppText role="heading" size="title" font="bold" maxFontSizeMultiplier={1.15}>
+      <AppText role="heading" size="title" font="bold" maxFontSizeMultiplier={1.15} style={styles.title}>
         {title}
       </AppText>
-      <AppText color="textMuted" numberOfLines={1} style={layoutStyles.shrink}>
-        {site.name}
-      </AppText>
+      <SiteSwitcher />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'space-between' },
+  header: { justifyContent: 'space-between', minHeight: SIZES.touchTarget },
+  title: { flexShrink: 0 },
 });

@@ -5,13 +5,13 @@ import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { DARK_THEME, LIGHT_THEME } from '@/constants/themes';
-import { selectAccount } from '@/store/accountSlice';
+import { selectTheme } from '@/store/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 
 /** Applies the theme setting to Paper, the navigators, the status bar and the root view. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const systemScheme = useColorScheme();
-  const preference = useAppSelector((state) => selectAccount(state)?.settings.theme ?? 'system');
+  const preference = useAppSelector(selectTheme);
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
   const theme = isDark ? DARK_THEME : LIGHT_THEME;
   const { background } = theme.colors;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
-import { AppIcon } from '@/components/icons/AppIcon';
+import { CheckboxIcon } from '@/components/icons/CheckboxIcon';
 import { IconCircle } from '@/components/icons/IconCircle';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { Row } from '@/components/layout/Row';
@@ -48,10 +48,7 @@ export function SessionRow({
         <IconCircle icon={VEHICLE_ICONS[vehicleType]} tone={VEHICLE_TONES[vehicleType]} />
       ) : (
         <View style={styles.checkbox}>
-          <AppIcon
-            name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            color={isChecked ? 'primary' : 'textMuted'}
-          />
+          <CheckboxIcon isChecked={isChecked} />
         </View>
       )}
       <View style={layoutStyles.fill}>

@@ -33,6 +33,14 @@ export function buildScanToast(
         ...(result.session && buildSessionSummary(result.session, result.session.voidReason)),
       };
     case 'otherSite':
-      return { tone: 'warning', title: `Parked at ${result.siteName}`, message: 'This ticket must exit there.' };
+      return {
+        tone: 'warning',
+        title: `Parked at ${result.siteName}`,
+        message: 'This ticket must exit there.',
+        ...(result.session && {
+          message: `${result.session.plate} · entered at ${formatShortDateTime(result.session.entryAt, now)}`,
+          link: { label: 'Switch', href: `/checkout/${result.session.id}`, siteId: result.session.siteId },
+        }),
+      };
   }
 }

@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { insertSampleSite, insertSampleUser } from '@/dev/sampleAccounts';
+import { toTariffFormValues } from '@/domain/tariffForm';
 import { completeCheckout, createCheckoutQuote } from '@/services/checkout';
 import { recordEntry } from '@/services/entry';
 import { voidSessions } from '@/services/sessions';
+import { updateTariff } from '@/services/tariffs';
+import { buildTariff } from './buildTariff';
 import { createTestDependencies } from './testDependencies';
 
 export const IO_ERROR = 'disk I/O error';
@@ -51,6 +54,12 @@ export async function createInstallation({ databasePath = undefined, siteDetails
     checkOutSession,
     insertCompletedSession: async (options = {}) =>
       checkOutSession(await insertActiveSession({ minutesAgo: 130, ...options }), options),
+    editTariff: (values, { siteId = site.id, vehicleType = 'motorcycle' } = {}) =>
+      updateTariff(dependencies, admin, {
+        siteId,
+        vehicleType,
+        values: { ...toTariffFormValues(buildTariff()), ...values },
+      }),
     insertSite: (details = {}) => insertSampleSite(dependencies, { name: 'Corner Shop', siteType: 'shop', ...details }),
     insertUser: (fields) => insertSampleUser(dependencies, fields),
     readSession: (session) => dependencies.repo.sessions.findById(session.id),

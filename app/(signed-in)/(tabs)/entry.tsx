@@ -35,7 +35,7 @@ export default function EntryScreen(): ReactElement {
   const now = useCurrentMinute();
   const isCompact = useIsCompact();
   const form = useEntryForm();
-  const overview = useScreenQuery(gateApi.useGetEntryOverviewQuery, { siteId: site.id });
+  const overview = useScreenQuery(gateApi.useGetGateOverviewQuery, { siteId: site.id });
   const plateInputRef = useRef<TextInput>(null);
 
   useFocusEffect(

@@ -1,20 +1,55 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { SignOutButton } from '@/components/buttons/SignOutButton';
 import { Card } from '@/components/cards/Card';
+import { UserAvatar } from '@/components/icons/UserAvatar';
 import { Screen } from '@/components/layout/Screen';
-import { TabHeader } from '@/components/layout/TabHeader';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { LinkRow } from '@/components/lists/LinkRow';
 import { ListRow } from '@/components/lists/ListRow';
+import { ThemeRow } from '@/components/lists/ThemeRow';
+import { AppText } from '@/components/text/AppText';
+import { useDependencies } from '@/context/DependenciesContext';
 import { ROLE_LABELS } from '@/domain/user';
-import { selectCurrentUser } from '@/store/accountSlice';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { selectCurrentSite, selectCurrentUser, selectIsAdmin, selectSites } from '@/store/accountSlice';
 import { useAppSelector } from '@/store/hooks';
+import { usersApi } from '@/store/usersApi';
 
 export default function SettingsScreen(): ReactElement {
+  const { appVersion } = useDependencies();
   const currentUser = useAppSelector(selectCurrentUser);
+  const isAdmin = useAppSelector(selectIsAdmin);
+  const site = useAppSelector(selectCurrentSite);
+  const sites = useAppSelector(selectSites);
+  const users = useScreenQuery(usersApi.useListUsersQuery, isAdmin ? undefined : skipToken).data;
+
   return (
-    <Screen isTab header={<TabHeader title="Settings" />}>
+    <Screen isTab header={<ScreenHeader title="Settings" hasBackButton={false} />}>
       <Card>
-        <ListRow title={currentUser.username} subtitle={ROLE_LABELS[currentUser.role]} trailing={<SignOutButton />} />
+        <ListRow
+          title={currentUser.username}
+          subtitle={ROLE_LABELS[currentUser.role]}
+          leading={<UserAvatar user={currentUser} />}
+          trailing={<SignOutButton />}
+        />
       </Card>
+      <Card>
+        {isAdmin && <LinkRow href="/tariffs" icon="tag-outline" title="Tariffs" value={site.name} />}
+        {isAdmin && (
+          <LinkRow href="/sites" icon="map-marker-multiple-outline" title="Sites" value={String(sites.length)} />
+        )}
+        {isAdmin && (
+          <LinkRow href="/users" icon="account-multiple-outline" title="Users" value={users && String(users.length)} />
+        )}
+      </Card>
+      <Card>
+        <ThemeRow />
+        <LinkRow href="/password" icon="key-outline" title="Change password" />
+      </Card>
+      <AppText size="caption" color="textMuted" align="center">
+        {`Palang ${appVersion} · All data stays on this phone`}
+      </AppText>
     </Screen>
   );
 }

@@ -2,7 +2,9 @@ import { mkdir, rm } from 'node:fs/promises';
 import { launchPreviewBrowser } from '../support/previewBrowser';
 import { openPreviewPage } from '../support/previewPage';
 import { gateScenarios } from './gateScenarios';
+import { settingsScenarios } from './settingsScenarios';
 
+const SCENARIOS = [...gateScenarios, ...settingsScenarios];
 const OUTPUT_DIRECTORY = 'screenshots';
 // The larger phone is last, so that a scenario continues at its size.
 const PHONES = [
@@ -60,7 +62,7 @@ async function runScenario(previewBrowser, { name, options, run }) {
 async function captureScenarios(selectedNames) {
   if (selectedNames.length === 0) await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  const queue = [...gateScenarios].filter(({ name }) => selectedNames.length === 0 || selectedNames.includes(name));
+  const queue = SCENARIOS.filter(({ name }) => selectedNames.length === 0 || selectedNames.includes(name));
   const previewBrowser = await launchPreviewBrowser();
 
   async function runQueuedScenarios() {

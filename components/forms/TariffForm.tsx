@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/cards/Card';
+import { CardFields } from '@/components/cards/CardFields';
+import { GradientCard } from '@/components/cards/GradientCard';
+import { Notice } from '@/components/feedback/Notice';
+import { SegmentedControl } from '@/components/inputs/SegmentedControl';
+import { TextField } from '@/components/inputs/TextField';
+import { SectionLabel } from '@/components/text/SectionLabel';
+import type { Option } from '@/constants/options';
+import { calculateFee } from '@/domain/fee';
+import { formatAmount, formatCount, formatDuration, getCurrencySymbol } from '@/domain/format';
+import type { Site } from '@/domain/site';
+import type { Tariff } from '@/domain/tariff';
+import { applyTariffForm, tariffFormSchema, type TariffFormValues, toTariffFormValues } from '@/domain/tariffForm';
+import { VEHICLE_LABELS } from '@/domain/vehicle';
+import { useEditForm } from '@/hooks/useEditForm';
+import { selectCurrency } from '@/store/accountSlice';
+import { useAppSelector } from '@/store/hooks';
+import { sitesApi } from '@/store/sitesApi';
+import { FieldPair } from './FieldPair';
+import { FormScreen } from './FormScreen';
+
+const PREVIEW_MINUTES = [30, 120, 300];
+const MODE_OPTIONS: Option<Tariff['mode']>[] = [
+  { value: 'flat', label: 'Flat' },
+  { value: 'progressive', label: 'Progressive' },
+];
+
+interface TariffFormProps {
+  site: Site;
+  tariff: Tariff;
+  activeCount: number;
+}
+
+export function TariffForm({ site, tariff, activeCount }: TariffFormProps): ReactElement {
+  const { vehicleType } = tariff;
+  const currency = useAppSelector(selectCurrency);
+  const symbol = getCurrencySymbol(currency);
+  const [updateTariff] = sitesApi.useUpdateTariffMutation();
+  const form = useEditForm({
+    schema: tariffFormSchema,
+    initialValues: toTariffFormValues(tariff),
+    save: (values) => updateTariff({ siteId: site.id, vehicleType, values }),
+    savedTitle: 'Tariff saved',
+  });
+  const previewTariff = tariffFormSchema.isValidSync(form.values) ? applyTariffForm(tariff, form.values) : null;
+
+  function renderField(field: keyof TariffFormValues, label: string, prefix?: string): ReactElement {
+    return (
+      <TextField selectTextOnFocus inputMode="numeric" label={label} prefix={prefix} {...form.getFieldProps(field)} />
+    );
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={`${VEHICLE_LABELS[vehicleType].singular} tariff`}
+      subtitle={site.name}
+      submitLabel="Save tariff"
+    >
+      <SegmentedControl
+        label="Tariff mode"
+        options={MODE_OPTIONS}
+        value={form.values.mode}
+        onChange={(mode) => form.setValue('mode', mode)}
+      />
+      {form.values.mode === 'progressive' && (
+        <Card>
+          <FieldPair>
+            {renderField('firstMinutes', 'First period (min)')}
+            {renderField('firstAmount', 'First amount', symbol)}
+          </FieldPair>
+          <FieldPair>
+            {renderField('nextMinutes', 'Next periods (min)')}
+            {renderField('nextAmount', 'Amount for each', symbol)}
+          </FieldPair>
+        </Card>
+      )}
+      <Card>
+        {form.values.mode === 'flat'
+          ? renderField('flatAmount', 'Amount', symbol)
+          : renderField('dailyCap', 'Daily cap (optional)', symbol)}
+        {renderField('graceMinutes', 'Free grace period (min)')}
+      </Card>
+      <SectionLabel>Preview</SectionLabel>
+      <GradientCard vehicleType={vehicleType} hasDecoration={false}>
+        <CardFields
+          fields={PREVIEW_MINUTES.map((minutes) => ({
+            label: formatDuration(minutes),
+            value: previewTariff ? formatAmount(calculateFee(previewTariff, minutes).total, currency) : '–',
+          }))}
+        />
+      </GradientCard>
+      <Notice
+        tone="neutral"
+        title="Applies from the next checkout"
+        message={
+          activeCount > 0
+            ? `That includes the ${formatCount(activeCount, vehicleType)} parked here now.`
+            : 'Earlier receipts do not change.'
+        }
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,18 @@
+import { TEST_PASSWORD } from '@/dev/testLogins';
+import { accountThunks } from '@/store/accountThunks';
+import { gateApi } from '@/store/gateApi';
+import { createAppStore } from '@/store/store';
+import { createInstallation } from '../support/installation';
+
+it('holds no record, site name or username after sign-out', async () => {
+  const { dependencies, site, insertActiveSession } = await createInstallation();
+  await insertActiveSession({ plate: 'B 1234 XY' });
+  const { dispatch, getState } = createAppStore(dependencies);
+  await dispatch(accountThunks.signIn({ username: 'owner', password: TEST_PASSWORD }));
+  await dispatch(gateApi.endpoints.listActiveSessions.initiate({ siteId: site.id, searchText: '' }));
+  expect(JSON.stringify(getState())).toContain('B 1234 XY');
+
+  await dispatch(accountThunks.signOut());
+
+  expect(JSON.stringify(getState())).not.toMatch(/B 1234 XY|North Gate|owner/);
+});
