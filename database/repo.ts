@@ -1,6 +1,7 @@
 import type { SqlExecutor, SqliteDriver } from '@/device/types';
 import { ConnectionQueue } from './connectionQueue';
 import { GateQueries } from './gateQueries';
+import { HistoryQueries } from './historyQueries';
 import { SessionsTable } from './sessionsTable';
 import { SettingsTable } from './settingsTable';
 import { SignInLockTable } from './signInLockTable';
@@ -11,6 +12,7 @@ import { UsersTable } from './usersTable';
 
 export interface Tables {
   gate: GateQueries;
+  history: HistoryQueries;
   sessions: SessionsTable;
   settings: SettingsTable;
   signInLock: SignInLockTable;
@@ -28,6 +30,7 @@ export interface Repo extends Tables {
 function createTables(sql: SqlExecutor): Tables {
   return {
     gate: new GateQueries(sql),
+    history: new HistoryQueries(sql),
     sessions: new SessionsTable(sql),
     settings: new SettingsTable(sql),
     signInLock: new SignInLockTable(sql),

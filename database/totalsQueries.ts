@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/device/types';
 import type { DayTotals, LocalDay, TimeInterval } from '@/domain/days';
+import type { ExitGroup } from '@/domain/report';
 import type { VehicleType } from '@/domain/vehicle';
 import { getSingleRow } from './getSingleRow';
 
@@ -45,5 +46,27 @@ export class TotalsQueries {
        GROUP BY day.rowid ORDER BY day.rowid`,
       { siteId, days: JSON.stringify(days) },
     );
+  }
+
+  listExitGroups(siteId: string, interval: TimeInterval): Promise<ExitGroup[]> {
+    return this.sql.getRows(
+      `SELECT $siteId AS siteId, vehicle_type AS vehicleType, exit_user_id AS exitUserId, count(fee) AS exitCount,
+         count(*) - count(fee) AS voidCount, count(*) FILTER (WHERE fee = 0) AS freeExitCount,
+         coalesce(sum(fee), 0) AS income, coalesce(sum(fee) FILTER (WHERE payment_method = 'cash'), 0) AS cashIncome
+       FROM sessions WHERE site_id = $siteId AND exit_at >= $startAt AND exit_at < $endAt
+       GROUP BY vehicle_type, exit_user_id`,
+      { siteId, ...interval },
+    );
+  }
+
+  /** Returns times that include the site's earliest and latest entryAt and exitAt. Each is one index lookup. */
+  async listBoundaryTimes(siteId: string): Promise<string[]> {
+    const queries = ['min', 'max'].flatMap((aggregate) => [
+      `SELECT ${aggregate}(entry_at) AS time FROM sessions WHERE site_id = $siteId AND status = 'active'`,
+      `SELECT ${aggregate}(entry_at) FROM sessions WHERE site_id = $siteId AND status = 'completed'`,
+      `SELECT ${aggregate}(exit_at) FROM sessions WHERE site_id = $siteId AND exit_at IS NOT NULL`,
+    ]);
+    const rows = await this.sql.getRows<{ time: string | null }>(queries.join(' UNION ALL '), { siteId });
+    return rows.flatMap(({ time }) => time ?? []);
   }
 }

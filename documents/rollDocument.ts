@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 import type { HtmlDocument } from '@/device/types';
 import type { DetailField } from '@/domain/receipt';
+import { renderHtmlPage } from './htmlPage';
 
 /** 58 mm. The side padding leaves the 48 mm that a thermal print head covers. */
 const ROLL_WIDTH_POINTS = 164;
@@ -30,15 +31,7 @@ export function buildRollDocument(page: {
   bodyHtml: string;
   heightPoints: number;
 }): HtmlDocument {
-  const html = `<!DOCTYPE html>
-<html lang="en">
-  <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${escapeHtml(page.title)}</title>
-    <style>${STYLES}</style>
-  </head>
-  <body><h1>${escapeHtml(page.siteName)}</h1><p>${escapeHtml(page.title)}</p>${page.bodyHtml}</body>
-</html>`;
+  const heading = `<h1>${escapeHtml(page.siteName)}</h1><p>${escapeHtml(page.title)}</p>`;
+  const html = renderHtmlPage(page.title, STYLES, heading + page.bodyHtml);
   return { html, widthPoints: ROLL_WIDTH_POINTS, heightPoints: page.heightPoints };
 }

@@ -27,9 +27,10 @@ export function toDayInterval(first: Date, last: Date): TimeInterval {
   return { startAt: startOfDay(first).toISOString(), endAt: startOfDay(addDays(last, 1)).toISOString() };
 }
 
+export function toLocalDay(time: Date): LocalDay {
+  return { date: toLocalDate(time), ...toDayInterval(time, time) };
+}
+
 export function listLocalDays(first: Date, last: Date): LocalDay[] {
-  return eachDayOfInterval({ start: first, end: last }).map((day) => ({
-    date: toLocalDate(day),
-    ...toDayInterval(day, day),
-  }));
+  return eachDayOfInterval({ start: first, end: last }).map(toLocalDay);
 }

@@ -1,4 +1,5 @@
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+import { sumBy } from './collections';
 import type { TariffRules } from './tariff';
 
 /** `dayNumber` is set only on the last, partial day of a capped stay of over 24 hours. */
@@ -71,5 +72,5 @@ function buildPeriodLines(tariff: TariffRules, durationMinutes: number): FeeLine
 }
 
 function sumLines(lines: FeeLine[]): number {
-  return lines.reduce((total, line) => total + line.amount, 0);
+  return sumBy(lines, (line) => line.amount);
 }

@@ -41,3 +41,9 @@ export function formatShortDateTime(isoTime: string, now: Date): string {
   if (isSameDay(isoTime, now)) return formatTime(isoTime);
   return isSameYear(isoTime, now) ? format(isoTime, 'd MMM, HH:mm') : formatDateTime(isoTime);
 }
+
+/** Reduces a user's text to characters that are safe in a file name on every system. */
+export function toFileNamePart(text: string): string {
+  const words = text.toLowerCase().match(/[\p{L}\p{N}]+/gu);
+  return words?.join('-') ?? 'site';
+}

@@ -1,7 +1,7 @@
 import { skipToken, type TypedUseQuery } from '@reduxjs/toolkit/query/react';
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
 import type { BaseQuery } from '@/store/api';
+import { useRetainedData } from './useRetainedData';
 
 export interface ScreenQuery<Result> {
   data: Result | undefined;
@@ -23,16 +23,6 @@ export function useScreenQuery<Result, Input>(
 ): ScreenQuery<Result> {
   const isFocused = useIsFocused();
   const { currentData, isError, error, refetch } = useQuery(isFocused ? input : skipToken);
-  const [retained, setRetained] = useState<{ key: string; data: Result }>();
-  if (currentData !== undefined && currentData !== retained?.data)
-    setRetained({ key: retentionKey, data: currentData });
-  if (input === skipToken && retained) setRetained(undefined);
-
-  const retainedData = retained?.key === retentionKey ? retained?.data : undefined;
-  return {
-    data: currentData ?? retainedData,
-    isCurrent: currentData !== undefined,
-    error: isError ? error : null,
-    refetch,
-  };
+  const data = useRetainedData(currentData, input === skipToken ? null : retentionKey);
+  return { data, isCurrent: currentData !== undefined, error: isError ? error : null, refetch };
 }

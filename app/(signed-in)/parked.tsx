@@ -59,6 +59,7 @@ export default function ActiveListScreen(): ReactElement {
               <ActiveFilterPills sessions={matchingSessions} now={now} value={filter} onChange={setFilter} />
             )}
             <ScreenList
+              filterKey={filter + searchText}
               data={sessions}
               ListEmptyComponent={
                 isFiltered ? (

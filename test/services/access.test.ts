@@ -2,6 +2,9 @@ import { completeCheckout, createCheckoutQuote } from '@/services/checkout';
 import { getDashboard } from '@/services/dashboard';
 import { findPlateMatches, getGateOverview, recordEntry } from '@/services/entry';
 import { listLatestExits, resolveScan } from '@/services/exit';
+import { listHistoryPage } from '@/services/history';
+import { shareReportCsv, shareReportPdf } from '@/services/reportExports';
+import { getReport } from '@/services/reports';
 import { printSessionPdf, shareSessionPdf, shareTicketImage } from '@/services/sessionDocuments';
 import { getSessionDetail, listActiveSessions, voidSessions } from '@/services/sessions';
 import {
@@ -26,6 +29,7 @@ const ADMIN_SERVICES = [
 const SITE_SERVICES = [
   [getDashboard, getGateOverview, findPlateMatches, recordEntry],
   [resolveScan, listLatestExits, listActiveSessions, switchSite],
+  [listHistoryPage, getReport, shareReportCsv, shareReportPdf],
 ].flat();
 
 const SESSION_SERVICES = [

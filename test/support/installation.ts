@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
+import { subMinutes } from 'date-fns';
 import { insertSampleSite, insertSampleUser } from '@/dev/sampleAccounts';
+import { SessionSampler } from '@/dev/sessionSampler';
 import { toTariffFormValues } from '@/domain/tariffForm';
 import { completeCheckout, createCheckoutQuote } from '@/services/checkout';
 import { recordEntry } from '@/services/entry';
@@ -18,6 +20,7 @@ export async function createInstallation({ databasePath = undefined, siteDetails
   const site = await insertSampleSite(dependencies, { name: 'North Gate', ...siteDetails });
   const admin = await insertSampleUser(dependencies, { username: 'owner', role: 'admin' });
   const attendant = await insertSampleUser(dependencies, { username: 'morning', siteIds: [site.id] });
+  const sampler = new SessionSampler('installation');
 
   async function insertActiveSession({
     plate = 'B 1234 XY',
@@ -44,8 +47,20 @@ export async function createInstallation({ databasePath = undefined, siteDetails
     return dependencies.repo.sessions.findById(session.id);
   }
 
+  /** Inserts sessions in bulk, all with the current time as exitAt. */
+  async function insertFinishedSessions(sessionCount, siteId = site.id) {
+    const now = dependencies.clock.getTime();
+    const tariffs = await dependencies.repo.tariffs.getSiteTariffs(siteId);
+    const sessions = Array.from({ length: sessionCount }, (_, index) =>
+      sampler.finishSession(sampler.buildEntry(siteId, admin.id, index, subMinutes(now, 130)), tariffs, now),
+    );
+    await dependencies.repo.sessions.insertSessions(sessions);
+    return sessions;
+  }
+
   return {
     dependencies,
+    insertFinishedSessions,
     site,
     admin,
     attendant,

@@ -1,15 +1,85 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { PillButton } from '@/components/buttons/PillButton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryContent } from '@/components/feedback/QueryContent';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { DateRangePill } from '@/components/inputs/DateRangePill';
+import { OptionPill } from '@/components/inputs/OptionPill';
+import { SearchField } from '@/components/inputs/SearchField';
+import { PillRow } from '@/components/layout/PillRow';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { LatestExits } from '@/components/lists/LatestExits';
-import { selectCurrentSite } from '@/store/accountSlice';
-import { useAppSelector } from '@/store/hooks';
+import { HistoryItem } from '@/components/lists/HistoryItem';
+import { ScreenList } from '@/components/lists/ScreenList';
+import { type Option, VEHICLE_OPTIONS } from '@/constants/options';
+import { type DateSelection, resolveDateSelection } from '@/domain/dateRange';
+import type { VehicleType } from '@/domain/vehicle';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useHistory } from '@/hooks/useHistory';
+import { useSiteFilter } from '@/hooks/useSiteFilter';
+
+const TYPE_OPTIONS: Option<VehicleType | null>[] = [
+  { value: null, label: 'All types', icon: 'shape-outline' },
+  ...VEHICLE_OPTIONS,
+];
 
 export default function HistoryScreen(): ReactElement {
-  const site = useAppSelector(selectCurrentSite);
+  const now = useCurrentMinute();
+  const { siteIds, hasChoice, pillProps } = useSiteFilter();
+  const [searchText, setSearchText] = useState('');
+  const [dates, setDates] = useState<DateSelection>('all');
+  const [vehicleType, setVehicleType] = useState<VehicleType | null>(null);
+  const input = { siteIds, range: resolveDateSelection(dates, now), vehicleType, searchText };
+  const history = useHistory(input);
+
+  const isFiltered = searchText !== '' || dates !== 'all' || vehicleType !== null;
+  const hasNothingToFilter = !isFiltered && !hasChoice && history.isCurrent && history.data?.length === 0;
+
+  function clearFilters(): void {
+    setSearchText('');
+    setDates('all');
+    setVehicleType(null);
+  }
+
+  const emptyState = isFiltered ? (
+    <EmptyState icon="magnify-close" title="No vehicle matches" message="Try another search or filter.">
+      <PillButton variant="outlined" label="Clear filters" onPress={clearFilters} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="history"
+      title="No completed vehicles yet"
+      message="Every vehicle that leaves will be listed here."
+    />
+  );
+
   return (
-    <Screen isTab header={<TabHeader title="History" />}>
-      <LatestExits siteId={site.id} />
+    <Screen isTab hasList header={<TabHeader title="History" />}>
+      {!hasNothingToFilter && (
+        <>
+          <SearchField value={searchText} onChangeText={setSearchText} />
+          <PillRow>
+            <DateRangePill value={dates} now={now} onChange={setDates} />
+            <OptionPill label="Vehicle type" options={TYPE_OPTIONS} value={vehicleType} onChange={setVehicleType} />
+            {hasChoice && <OptionPill label="Site" {...pillProps} />}
+          </PillRow>
+        </>
+      )}
+      <QueryContent query={history}>
+        {(rows) => (
+          <ScreenList
+            filterKey={JSON.stringify(input)}
+            data={rows}
+            keyExtractor={({ session }) => session.id}
+            renderItem={({ item }) => (
+              <HistoryItem {...item} now={now} searchText={searchText} showsSiteName={siteIds.length > 1} />
+            )}
+            onEndReached={history.loadNextPage}
+            ListEmptyComponent={emptyState}
+            ListFooterComponent={history.hasNextPage ? <Skeleton heights={[60]} /> : null}
+          />
+        )}
+      </QueryContent>
     </Screen>
   );
 }

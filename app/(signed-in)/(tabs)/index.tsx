@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PillButton } from '@/components/buttons/PillButton';
+import { Card } from '@/components/cards/Card';
 import { ParkedCard } from '@/components/cards/ParkedCard';
 import { StatCard } from '@/components/cards/StatCard';
 import { TotalsChartCard } from '@/components/charts/TotalsChartCard';
@@ -8,6 +9,7 @@ import { QueryContent } from '@/components/feedback/QueryContent';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { LinkRow } from '@/components/lists/LinkRow';
 import { formatAmount, formatNumber } from '@/domain/format';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { selectCurrency, selectCurrentSite } from '@/store/accountSlice';
@@ -44,6 +46,9 @@ export default function DashboardScreen(): ReactElement {
                 <StatCard label="This month" value={formatAmount(monthIncome, currency)} />
               </Row>
               <TotalsChartCard title="Last 7 days" days={days} />
+              <Card>
+                <LinkRow href="/reports" icon="file-chart-outline" title="Reports" value="CSV, PDF" />
+              </Card>
             </>
           );
         }}

@@ -42,6 +42,7 @@ export default function SettingsScreen(): ReactElement {
         {isAdmin && (
           <LinkRow href="/users" icon="account-multiple-outline" title="Users" value={users && String(users.length)} />
         )}
+        <LinkRow href="/reports" icon="file-chart-outline" title="Reports" />
       </Card>
       <Card>
         <ThemeRow />

@@ -2,9 +2,10 @@ import { mkdir, rm } from 'node:fs/promises';
 import { launchPreviewBrowser } from '../support/previewBrowser';
 import { openPreviewPage } from '../support/previewPage';
 import { gateScenarios } from './gateScenarios';
+import { recordScenarios } from './recordScenarios';
 import { settingsScenarios } from './settingsScenarios';
 
-const SCENARIOS = [...gateScenarios, ...settingsScenarios];
+const SCENARIOS = [...gateScenarios, ...settingsScenarios, ...recordScenarios];
 const OUTPUT_DIRECTORY = 'screenshots';
 // The larger phone is last, so that a scenario continues at its size.
 const PHONES = [

@@ -32,3 +32,7 @@ export async function recordEntry(app, plate) {
   await app.pressControl('Save');
   await app.waitForText('Parking ticket');
 }
+
+export async function pickCalendarDay(app, year, month, day) {
+  await app.page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
+}

@@ -1,0 +1,79 @@
+import { parseISO } from 'date-fns';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { PillButton } from '@/components/buttons/PillButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { layoutStyles } from '@/components/layout/layoutStyles';
+import { Row } from '@/components/layout/Row';
+import { AppText } from '@/components/text/AppText';
+import { SPACING } from '@/constants/layout';
+import { type DateRange, formatDateRange, toDateRange } from '@/domain/dateRange';
+import { useColors } from '@/hooks/useColors';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+
+const LOCALE = 'en-GB';
+registerTranslation(LOCALE, enGB);
+
+interface CalendarDialogProps {
+  initialRange: DateRange | null;
+  now: Date;
+  onChange(range: DateRange): void;
+  onClose(): void;
+}
+
+/** Fills the window, because the calendar's own scrolling would conflict with a sheet's drag gesture. */
+export function CalendarDialog({ initialRange, now, onChange, onClose }: CalendarDialogProps): ReactElement {
+  const colors = useColors();
+  const [{ startDate, endDate }, setDates] = useState<{ startDate?: Date; endDate?: Date }>(
+    initialRange ? { startDate: parseISO(initialRange.firstDate), endDate: parseISO(initialRange.lastDate) } : {},
+  );
+  const range = startDate && toDateRange(startDate, endDate ?? startDate);
+  useHardwareBack(onClose);
+
+  function applyRange(): void {
+    if (range) onChange(range);
+    onClose();
+  }
+
+  return (
+    <Portal>
+      <SafeAreaView role="dialog" aria-modal style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
+        <Row style={styles.bar}>
+          <RoundButton icon="close" label="Close" onPress={onClose} />
+          <View style={layoutStyles.fill}>
+            <AppText role="heading" size="heading" font="bold">
+              Pick dates
+            </AppText>
+            <AppText size="label" color="textMuted">
+              Tap the first day, then the last
+            </AppText>
+          </View>
+        </Row>
+        <Calendar
+          startWeekOnMonday
+          locale={LOCALE}
+          mode="range"
+          startDate={startDate}
+          endDate={endDate}
+          date={now}
+          validRange={{ endDate: now }}
+          onChange={setDates}
+        />
+        <View style={styles.bar}>
+          <PillButton
+            label={range ? `Show ${formatDateRange(range)}` : 'Show'}
+            isDisabled={!range}
+            onPress={applyRange}
+          />
+        </View>
+      </SafeAreaView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SPACING.page, paddingVertical: SPACING.gap },
+});
