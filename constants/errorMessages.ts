@@ -53,6 +53,46 @@ const ERROR_TEXTS: Record<ErrorCode, ErrorText | ((details: ErrorDetails) => Err
   sessionActive: { title: 'Still parked', message: 'The receipt is ready after checkout.' },
   sessionCompleted: { title: 'Already exited', message: 'This ticket has been checked out.' },
   sessionVoided: { title: 'Ticket voided', message: 'An admin cancelled this entry.' },
+  fileReadFailed: { title: 'Could not read the file', message: 'Copy it to this phone, then choose it again.' },
+  fileTooLarge: ({ limit }) => ({ title: 'This file is too large', message: `The limit is ${limit}.` }),
+  notABackup: { title: 'This is not a Palang backup', message: 'Choose the .json file as Palang saved it.' },
+  backupMalformed: { title: 'This backup is damaged', message: 'It is not valid JSON. Try another copy.' },
+  backupTruncated: { title: 'This backup is cut off', message: 'Its end is missing. Copy it to this phone again.' },
+  backupVersionUnsupported: ({ version }) => ({
+    title: 'This backup has another format',
+    message: `Its formatVersion is ${version}, and this version of Palang reads 1.`,
+  }),
+  backupSectionMissing: ({ section }) => ({ title: 'This backup is incomplete', message: `It has no ${section}.` }),
+  backupFieldInvalid: ({ path }) => ({
+    title: 'This backup is damaged',
+    message: `The value of ${path} is not valid.`,
+  }),
+  backupDuplicate: ({ name }) => ({ title: 'This backup is damaged', message: `It holds the same ${name} twice.` }),
+  backupReferenceMissing: ({ name }) => ({
+    title: 'This backup is incomplete',
+    message: `It refers to a ${name} that it does not hold.`,
+  }),
+  backupWithoutAdmin: {
+    title: 'This backup has no active admin',
+    message: 'Nobody could manage the app after restoring it.',
+  },
+  missingCsvHeader: {
+    title: 'No list of vehicles found',
+    message: 'Choose a CSV (UTF-8) file with the columns plate, vehicleType and entryAt.',
+  },
+  duplicateCsvColumn: ({ name }) => ({
+    title: `Two columns are called ${name}`,
+    message: 'Remove or rename one, then try again.',
+  }),
+  malformedCsv: ({ rowNumber }) => ({
+    title: `Row ${rowNumber} has a stray quotation mark`,
+    message: 'Remove it, then try again.',
+  }),
+  ambiguousDateOrder: ({ example }) => ({
+    title: `Which date is ${example}?`,
+    message: 'The file does not show whether the day or the month comes first.',
+  }),
+  noValidRows: { title: 'No vehicles were added', message: 'The file has no row that can be imported.' },
 };
 
 export function getErrorCodeText(code: ErrorCode, details: ErrorDetails = {}): ErrorText {

@@ -2,6 +2,13 @@ import type { SqlExecutor, SqliteConnection, SqliteDriver, SqlParameters } from 
 import { runWithErrorCode } from '@/domain/errors';
 import { listPendingMigrations } from './migrations';
 
+/** secure_delete overwrites the pages that a restore frees, so that replaced records leave the file. */
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;`;
+
 async function runInTransaction<Result>(
   connection: SqliteConnection,
   operation: () => Promise<Result>,
@@ -22,7 +29,7 @@ async function openMigratedConnection(driver: SqliteDriver): Promise<SqliteConne
   const connection = await driver.openConnection();
   try {
     const migrations = await listPendingMigrations(connection);
-    await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;');
+    await connection.executeScript(CONNECTION_PRAGMAS);
     for (const script of migrations) await runInTransaction(connection, () => connection.executeScript(script));
     return connection;
   } catch (error) {

@@ -85,7 +85,8 @@ INSERT INTO settings (id) VALUES (1);
 
 CREATE TABLE sign_in_lock (
   id INTEGER PRIMARY KEY CHECK (id = 1),
-  failed_attempt_count INTEGER NOT NULL,
+  failed_attempt_count INTEGER NOT NULL DEFAULT 0,
   locked_at TEXT
 ) STRICT;
+INSERT INTO sign_in_lock (id) VALUES (1);
 `;

@@ -1,4 +1,5 @@
 import type { SqlExecutor, SqliteDriver } from '@/device/types';
+import { BulkQueries } from './bulkQueries';
 import { ConnectionQueue } from './connectionQueue';
 import { GateQueries } from './gateQueries';
 import { HistoryQueries } from './historyQueries';
@@ -11,6 +12,7 @@ import { TotalsQueries } from './totalsQueries';
 import { UsersTable } from './usersTable';
 
 export interface Tables {
+  bulk: BulkQueries;
   gate: GateQueries;
   history: HistoryQueries;
   sessions: SessionsTable;
@@ -29,6 +31,7 @@ export interface Repo extends Tables {
 
 function createTables(sql: SqlExecutor): Tables {
   return {
+    bulk: new BulkQueries(sql),
     gate: new GateQueries(sql),
     history: new HistoryQueries(sql),
     sessions: new SessionsTable(sql),

@@ -26,6 +26,22 @@ export class SessionsTable {
     return session ?? null;
   }
 
+  async findUsedTicketCodes(ticketCodes: string[]): Promise<Set<string>> {
+    const rows = await this.sql.getRows<{ ticketCode: string }>(
+      'SELECT ticket_code AS ticketCode FROM sessions WHERE ticket_code IN (SELECT value FROM json_each($ticketCodes))',
+      { ticketCodes: JSON.stringify(ticketCodes) },
+    );
+    return new Set(rows.map(({ ticketCode }) => ticketCode));
+  }
+
+  async findActivePlateKeys(siteId: string): Promise<Set<string>> {
+    const rows = await this.sql.getRows<{ plateKey: string }>(
+      `SELECT plate_key AS plateKey FROM sessions WHERE site_id = $siteId AND status = 'active'`,
+      { siteId },
+    );
+    return new Set(rows.map(({ plateKey }) => plateKey));
+  }
+
   /** Inserts the batch in one statement, because each call crosses to native code. */
   async insertSessions(sessions: ParkingSession[]): Promise<void> {
     const rows = sessions.map((session) => ({ ...session, plateKey: toPlateKey(session.plate) }));

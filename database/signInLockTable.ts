@@ -1,14 +1,15 @@
 import type { SqlExecutor } from '@/device/types';
-import { INITIAL_SIGN_IN_LOCK, type SignInLock } from '@/domain/signInLock';
+import type { SignInLock } from '@/domain/signInLock';
+import { getSingleRow } from './getSingleRow';
 
 export class SignInLockTable {
   constructor(private readonly sql: SqlExecutor) {}
 
-  async getLock(): Promise<SignInLock> {
-    const [lock] = await this.sql.getRows<SignInLock>(
+  getLock(): Promise<SignInLock> {
+    return getSingleRow(
+      this.sql,
       'SELECT failed_attempt_count AS failedAttemptCount, locked_at AS lockedAt FROM sign_in_lock',
     );
-    return lock ?? INITIAL_SIGN_IN_LOCK;
   }
 
   async saveLock(lock: SignInLock): Promise<void> {

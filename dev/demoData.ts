@@ -80,5 +80,6 @@ export async function insertDemoData(dependencies: Dependencies): Promise<void> 
     maxStayMinutes: 420,
   });
   await insertTraffic(dependencies, { site: shop, attendant: evening, admin, dailyEntryCount: 40, maxStayMinutes: 40 });
+  await dependencies.repo.settings.setValue('lastBackupAt', subDays(dependencies.clock.getTime(), 6).toISOString());
   await dependencies.secureStore.setUserId(admin.id);
 }

@@ -2,7 +2,8 @@ import { type InferType, object, string } from 'yup';
 import { type Site, SITE_TYPES, siteNameSchema } from './site';
 import { newPasswordFields, type User, usernameSchema } from './user';
 
-export type ThemePreference = 'light' | 'dark' | 'system';
+export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export interface Settings {
   currentSiteId: string | null;

@@ -34,3 +34,8 @@ export function toLocalDay(time: Date): LocalDay {
 export function listLocalDays(first: Date, last: Date): LocalDay[] {
   return eachDayOfInterval({ start: first, end: last }).map(toLocalDay);
 }
+
+/** Bounds the times that a file may bring in, because a report of all dates has a row for each day between them. */
+export function isSupportedTime(time: Date): boolean {
+  return time.getUTCFullYear() >= 1970 && time.getUTCFullYear() < 2200;
+}

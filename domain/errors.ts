@@ -27,7 +27,23 @@ export type ErrorCode =
   | 'sessionNotFound'
   | 'sessionActive'
   | 'sessionCompleted'
-  | 'sessionVoided';
+  | 'sessionVoided'
+  | 'fileReadFailed'
+  | 'fileTooLarge'
+  | 'notABackup'
+  | 'backupMalformed'
+  | 'backupTruncated'
+  | 'backupVersionUnsupported'
+  | 'backupSectionMissing'
+  | 'backupFieldInvalid'
+  | 'backupDuplicate'
+  | 'backupReferenceMissing'
+  | 'backupWithoutAdmin'
+  | 'missingCsvHeader'
+  | 'duplicateCsvColumn'
+  | 'malformedCsv'
+  | 'ambiguousDateOrder'
+  | 'noValidRows';
 
 export type ErrorDetails = Record<string, string | number>;
 

@@ -2,7 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { toLocalDate } from '@/domain/days';
 import { api } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';
-import { useActiveEffect } from './useActiveEffect';
+import { subscribeToForeground } from './subscribeToForeground';
 import { useCurrentMinute } from './useCurrentMinute';
 
 /** Refreshes the visible figures at local midnight, and when the app returns to the foreground. */
@@ -13,6 +13,7 @@ export function useClockInvalidation(): void {
     dispatch(api.util.invalidateTags(['Sessions']));
   }, [dispatch]);
 
-  useActiveEffect(invalidateSessions);
-  useEffect(invalidateSessions, [invalidateSessions, today]);
+  useEffect(() => subscribeToForeground(invalidateSessions), [invalidateSessions]);
+  // As the effect's cleanup it runs when `today` changes, and not on mount.
+  useEffect(() => invalidateSessions, [invalidateSessions, today]);
 }

@@ -1,8 +1,7 @@
 import { type FormikValues, useFormik } from 'formik';
-import { useState } from 'react';
 import type { AnyObjectSchema } from 'yup';
 import type { AppError } from '@/domain/errors';
-import { useAction } from './useAction';
+import { useInlineAction } from './useInlineAction';
 
 interface FieldProps {
   value: string;
@@ -31,15 +30,12 @@ export function useForm<Values extends FormikValues>(
   initialValues: Values,
   onSubmit: (values: Values) => Promise<unknown>,
 ): Form<Values> {
-  const [failure, setFailure] = useState<AppError | null>(null);
-  const submission = useAction((values: Values) => {
-    setFailure(null);
-    return onSubmit(values);
-  }, setFailure);
+  const submission = useInlineAction(onSubmit);
+  const failure = submission.error;
   const formik = useFormik({ initialValues, validationSchema, onSubmit: submission.run });
 
   function setValue(field: string, value: unknown): void {
-    setFailure(null);
+    submission.clearError();
     void formik.setFieldValue(field, value);
   }
 

@@ -38,6 +38,10 @@ export async function signIn(dependencies: Dependencies, { username, password }:
 }
 
 export async function signOut(dependencies: Dependencies): Promise<Account> {
-  await runWithErrorCode('secureStoreFailed', () => dependencies.secureStore.deleteUserId());
+  await clearStoredUserId(dependencies);
   return loadAccount(dependencies, null);
+}
+
+export function clearStoredUserId({ secureStore }: Dependencies): Promise<void> {
+  return runWithErrorCode('secureStoreFailed', () => secureStore.deleteUserId());
 }

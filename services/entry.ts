@@ -1,16 +1,14 @@
 import { subDays } from 'date-fns';
-import type { Tables } from '@/database/repo';
-import type { Crypto } from '@/device/types';
 import { AppError } from '@/domain/errors';
 import { normalizePlate, parsePlate, type PlateSuggestion } from '@/domain/plate';
 import { toSearchKey } from '@/domain/search';
 import { type ActiveSession, buildActiveSession, type ParkingSession } from '@/domain/session';
 import type { SiteTariffs } from '@/domain/tariff';
-import { generateTicketCode } from '@/domain/ticketCode';
 import type { User } from '@/domain/user';
 import type { VehicleType } from '@/domain/vehicle';
 import { assertSiteAccess, getOpenSite, type SiteInput } from './access';
 import type { Dependencies } from './dependencies';
+import { generateUnusedTicketCode } from './ticketCodes';
 
 const MIN_SUGGESTION_KEY_LENGTH = 3;
 const MAX_SUGGESTION_COUNT = 3;
@@ -91,12 +89,4 @@ export async function recordEntry(
     await tables.sessions.insertSessions([session]);
     return session;
   });
-}
-
-async function generateUnusedTicketCode(tables: Tables, crypto: Crypto): Promise<string> {
-  let ticketCode: string;
-  do {
-    ticketCode = generateTicketCode(crypto.getRandomBytes);
-  } while (await tables.sessions.findByTicketCode(ticketCode));
-  return ticketCode;
 }

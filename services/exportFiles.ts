@@ -15,14 +15,18 @@ interface RenderedFile {
   renderFile(): Promise<string>;
 }
 
+export function openShareSheet({ sharing }: Dependencies, uri: string, fileType: FileType): Promise<void> {
+  return runWithErrorCode('shareFailed', () => sharing.shareFile(uri, fileType));
+}
+
 export async function shareRenderedFile(
-  { fileSystem, sharing }: Dependencies,
+  dependencies: Dependencies,
   { baseName, fileType, renderFile }: RenderedFile,
 ): Promise<void> {
   const uri = await runWithErrorCode('fileWriteFailed', async () =>
-    fileSystem.moveToExports(await renderFile(), `${baseName}.${fileType}`),
+    dependencies.fileSystem.moveToExports(await renderFile(), `${baseName}.${fileType}`),
   );
-  await runWithErrorCode('shareFailed', () => sharing.shareFile(uri, fileType));
+  await openShareSheet(dependencies, uri, fileType);
 }
 
 /** Streams text into a new export file. If `writeContent` fails, the partial file is deleted. */

@@ -2,7 +2,6 @@ import { buildReportDocument } from '@/documents/report';
 import { sumBy } from '@/domain/collections';
 import { formatCsvHeader, formatCsvRows } from '@/domain/csv';
 import { toRangeInterval } from '@/domain/dateRange';
-import { runWithErrorCode } from '@/domain/errors';
 import { toFileNamePart } from '@/domain/format';
 import type { ExitCursor } from '@/domain/history';
 import { formatReportScope, type Report } from '@/domain/report';
@@ -10,7 +9,7 @@ import { REPORT_CSV_COLUMNS, toReportCsvRow, toReportCsvTotalsRow } from '@/doma
 import type { CompletedSession } from '@/domain/session';
 import type { User } from '@/domain/user';
 import type { Dependencies } from './dependencies';
-import { type ProgressInput, shareRenderedFile, writeExportFile } from './exportFiles';
+import { openShareSheet, type ProgressInput, shareRenderedFile, writeExportFile } from './exportFiles';
 import { getReport, type ReportInput } from './reports';
 
 const PAGE_SIZE = 1_000;
@@ -72,5 +71,5 @@ export async function shareReportCsv(
       writeText(formatCsvRows([toReportCsvTotalsRow(income)]));
     }),
   );
-  await runWithErrorCode('shareFailed', () => dependencies.sharing.shareFile(file.uri, 'csv'));
+  await openShareSheet(dependencies, file.uri, 'csv');
 }

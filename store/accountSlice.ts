@@ -28,6 +28,7 @@ export const accountSlice = createSlice({
     selectAccount: (state) => state.account,
     selectIsAdmin: (state) => state.account?.currentUser?.role === 'admin',
     selectTheme: (state) => state.account?.settings.theme ?? 'system',
+    selectLastBackupAt: (state) => requireField(state, 'settings').lastBackupAt,
     selectSites: (state) => requireField(state, 'sites'),
     selectCurrency: (state) => requireField(state, 'settings').currency,
     // These two throw while signed out: the layout of (signed-in) renders no screen then.
@@ -40,6 +41,7 @@ export const { setAccount } = accountSlice.actions;
 export const {
   selectAccount,
   selectIsAdmin,
+  selectLastBackupAt,
   selectTheme,
   selectSites,
   selectCurrency,

@@ -2,14 +2,16 @@ import type { Account } from '@/domain/account';
 import { startApp } from '@/services/account';
 import { signIn, signOut } from '@/services/authentication';
 import type { Dependencies } from '@/services/dependencies';
+import { resetData, type ResetInput } from '@/services/reset';
+import { restoreBackup, type RestoreInput } from '@/services/restore';
 import { completeSetup } from '@/services/setup';
-import { setAccount } from './accountSlice';
+import { selectAccount, selectCurrentUser, setAccount } from './accountSlice';
 import { api } from './api';
 import type { AppThunk, RootState } from './store';
 import { dismissToast } from './toastSlice';
 
-/** Wraps a service that changes the signed-in user, and drops everything cached for the previous one. */
-export function createAccountThunk<Input = void>(
+/** Wraps a service that changes the signed-in user or replaces records, and drops everything cached. */
+function createAccountThunk<Input = void>(
   service: (dependencies: Dependencies, input: Input, state: RootState) => Promise<Account>,
 ): (input: Input) => AppThunk {
   return (input) => async (dispatch, getState, dependencies) => {
@@ -24,4 +26,10 @@ export const accountThunks = {
   completeSetup: createAccountThunk(completeSetup),
   signIn: createAccountThunk(signIn),
   signOut: createAccountThunk(signOut),
+  restoreBackup: createAccountThunk((dependencies, input: RestoreInput, state) =>
+    restoreBackup(dependencies, selectAccount(state)?.currentUser ?? null, input),
+  ),
+  resetData: createAccountThunk((dependencies, input: ResetInput, state) =>
+    resetData(dependencies, selectCurrentUser(state), input),
+  ),
 };

@@ -4,11 +4,13 @@ import { FilterPill } from '@/components/buttons/FilterPill';
 import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/cards/Card';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
+import { ProgressNotice } from '@/components/feedback/ProgressNotice';
 import { NewPasswordFields } from '@/components/forms/NewPasswordFields';
 import { Logo } from '@/components/icons/Logo';
 import { TextField } from '@/components/inputs/TextField';
 import { PillRow } from '@/components/layout/PillRow';
 import { Screen } from '@/components/layout/Screen';
+import { RestoreSheet } from '@/components/sheets/RestoreSheet';
 import { AppText } from '@/components/text/AppText';
 import { HelpText } from '@/components/text/HelpText';
 import { SectionLabel } from '@/components/text/SectionLabel';
@@ -17,6 +19,7 @@ import { DEFAULT_TARIFFS } from '@/domain/defaultTariffs';
 import { formatEntryPrice } from '@/domain/feeLabels';
 import { SITE_TYPE_LABELS, SITE_TYPES } from '@/domain/site';
 import { useForm } from '@/hooks/useForm';
+import { useRestorePreview } from '@/hooks/useRestorePreview';
 import { selectCurrency } from '@/store/accountSlice';
 import { accountThunks } from '@/store/accountThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -33,13 +36,15 @@ export default function SetupScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const currency = useAppSelector(selectCurrency);
   const form = useForm(setupSchema, INITIAL_VALUES, (values) => dispatch(accountThunks.completeSetup(values)));
+  const restore = useRestorePreview();
   const { motorcycle, car } = DEFAULT_TARIFFS[form.values.siteType];
 
   return (
     <Screen
       footer={
         <>
-          <ErrorNotice error={form.submitError} />
+          <ErrorNotice error={form.submitError ?? restore.error} />
+          <ProgressNotice label="Checking the backup" fraction={restore.fraction} />
           <PillButton label="Get started" isLoading={form.isSubmitting} onPress={form.submit} />
         </>
       }
@@ -70,6 +75,13 @@ export default function SetupScreen(): ReactElement {
         <TextField label="Username" {...form.getFieldProps('username')} />
         <NewPasswordFields form={form} />
       </Card>
+      <PillButton
+        variant="text"
+        label="Restore a backup"
+        isLoading={restore.pickBackup.isPending}
+        onPress={restore.pickBackup.run}
+      />
+      {restore.preview && <RestoreSheet preview={restore.preview} onClose={restore.closePreview} />}
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { PillButton } from '@/components/buttons/PillButton';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
 import { AppText } from '@/components/text/AppText';
-import type { AppError } from '@/domain/errors';
-import { useAction } from '@/hooks/useAction';
+import { useInlineAction } from '@/hooks/useInlineAction';
 import { Sheet } from './Sheet';
 
 export interface ConfirmSheetProps {
@@ -12,7 +11,7 @@ export interface ConfirmSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   variant?: 'primary' | 'danger';
-  /** The sheet closes when it resolves, and shows its error when it rejects. */
+  /** Must unmount the sheet on success. A rejection is shown in the sheet. */
   onConfirm(): Promise<unknown>;
   onClose(): void;
 }
@@ -26,14 +25,13 @@ export function ConfirmSheet({
   onConfirm,
   onClose,
 }: ConfirmSheetProps): ReactElement {
-  const [error, setError] = useState<AppError | null>(null);
-  const confirmation = useAction(() => onConfirm().then(onClose), setError);
+  const confirmation = useInlineAction(onConfirm);
   return (
     <Sheet title={title} isLocked={confirmation.isPending} onClose={onClose}>
       <AppText color="textMuted" align="center">
         {message}
       </AppText>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={confirmation.error} />
       <PillButton
         variant={variant}
         label={confirmLabel}

@@ -15,7 +15,7 @@ async function createForeignSessions() {
   return { ...installation, sessions };
 }
 
-it.each(['/tariffs', '/tariffs/car', '/sites', '/sites/new', '/users', '/users/new'])(
+it.each(['/tariffs', '/tariffs/car', '/sites', '/sites/new', '/users', '/users/new', '/backup', '/reset'])(
   'sends an attendant’s deep link to %s to Dashboard',
   async (url) => {
     const { dependencies, attendant } = await createInstallation();

@@ -26,7 +26,7 @@ it('reports diskFull when SQLite has rolled the transaction back by itself', asy
   await queue.executeScript('PRAGMA max_page_count = 1');
 
   const transaction = queue.runTransaction((sql) =>
-    sql.runStatement('INSERT INTO sign_in_lock VALUES (1, 0, $text)', { text: 'x'.repeat(100_000) }),
+    sql.runStatement('REPLACE INTO sign_in_lock VALUES (1, 0, $text)', { text: 'x'.repeat(100_000) }),
   );
 
   await expect(transaction).rejects.toMatchObject({ code: 'diskFull' });

@@ -4,7 +4,7 @@ import decodeQrCode from 'jsqr';
 import { PNG } from 'pngjs';
 import { launchPreviewBrowser } from './support/previewBrowser';
 import { openPreviewPage } from './support/previewPage';
-import { completeSetup, recordEntry, signIn } from './support/steps';
+import { completeSetup, downloadFile, pickFile, pressControls, recordEntry, signIn } from './support/steps';
 
 let previewBrowser;
 
@@ -82,4 +82,32 @@ testFlow('keeps an attendant signed in after a reload', {}, async (app) => {
   await app.page.reload();
 
   await app.waitForText('Corner Minimarket');
+});
+
+testFlow('shares a ticket image whose QR code decodes', {}, async (app) => {
+  await recordEntry(app, 'Z 1 Z');
+
+  assert.match(decodeQrText(await downloadFile(app, 'Image')), /^PKR1\|/);
+});
+
+testFlow('exports the same report after a backup, a reset and a restore', {}, async (app) => {
+  async function exportReport() {
+    await pressControls(app, 'Settings', 'Reports', /^Dates/, 'All dates', /^Site:/, 'All sites');
+    return String(await downloadFile(app, 'Export CSV'));
+  }
+  const expectedCsv = await exportReport();
+  await pressControls(app, 'Back', 'Reset data');
+  const backupBytes = await downloadFile(app, 'Back up');
+  await pressControls(app, 'Everything', 'Delete everything');
+  await app.fillField('Type RESET to confirm', 'RESET');
+  await app.pressControl('Reset');
+
+  await pickFile(app, 'Restore a backup', backupBytes);
+  await app.fillField('Type RESTORE to confirm', 'RESTORE');
+  await app.pressControl('Restore');
+  await app.waitForText('Backup restored');
+  await signIn(app, 'owner');
+
+  assert.ok(expectedCsv.split('\n').length > 1_000);
+  assert.equal(await exportReport(), expectedCsv);
 });

@@ -1,3 +1,6 @@
+import { shareActiveCsv } from '@/services/activeExport';
+import { importSessions, pickImportFile, planImport } from '@/services/activeImport';
+import { saveBackup, shareBackup } from '@/services/backup';
 import { completeCheckout, createCheckoutQuote } from '@/services/checkout';
 import { getDashboard } from '@/services/dashboard';
 import { findPlateMatches, getGateOverview, recordEntry } from '@/services/entry';
@@ -5,6 +8,8 @@ import { listLatestExits, resolveScan } from '@/services/exit';
 import { listHistoryPage } from '@/services/history';
 import { shareReportCsv, shareReportPdf } from '@/services/reportExports';
 import { getReport } from '@/services/reports';
+import { countRecords, resetData } from '@/services/reset';
+import { pickBackup, restoreBackup } from '@/services/restore';
 import { printSessionPdf, shareSessionPdf, shareTicketImage } from '@/services/sessionDocuments';
 import { getSessionDetail, listActiveSessions, voidSessions } from '@/services/sessions';
 import {
@@ -24,12 +29,23 @@ const ADMIN_SERVICES = [
   [voidSessions, updateTariff],
   [getSiteUsage, createSite, updateSite, archiveSite, reopenSite, deleteSite],
   [listUsers, getUserUsage, createUser, updateUser, deleteUser, resetPassword],
+  [
+    saveBackup,
+    shareBackup,
+    pickBackup,
+    restoreBackup,
+    countRecords,
+    resetData,
+    pickImportFile,
+    planImport,
+    importSessions,
+  ],
 ].flat();
 
 const SITE_SERVICES = [
   [getDashboard, getGateOverview, findPlateMatches, recordEntry],
   [resolveScan, listLatestExits, listActiveSessions, switchSite],
-  [listHistoryPage, getReport, shareReportCsv, shareReportPdf],
+  [listHistoryPage, getReport, shareReportCsv, shareReportPdf, shareActiveCsv],
 ].flat();
 
 const SESSION_SERVICES = [

@@ -5,6 +5,7 @@ import { Card } from '@/components/cards/Card';
 import { ParkedCard } from '@/components/cards/ParkedCard';
 import { StatCard } from '@/components/cards/StatCard';
 import { TotalsChartCard } from '@/components/charts/TotalsChartCard';
+import { Notice } from '@/components/feedback/Notice';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
@@ -25,7 +26,7 @@ export default function DashboardScreen(): ReactElement {
   return (
     <Screen isTab header={<TabHeader title="Dashboard" />}>
       <QueryContent query={query} skeletonHeights={[172, 69, 69, 210]}>
-        {({ hasSessions, activeCounts, days, monthIncome }) => {
+        {({ hasSessions, activeCounts, days, monthIncome, isBackupDue }) => {
           const { entryCount = 0, exitCount = 0, income = 0 } = days.at(-1) ?? {};
           return (
             <>
@@ -34,6 +35,15 @@ export default function DashboardScreen(): ReactElement {
                 capacity={site.capacity}
                 onPress={() => router.navigate('/parked')}
               />
+              {isBackupDue && (
+                <Notice
+                  tone="warning"
+                  icon="shield-alert-outline"
+                  title="Time for a backup"
+                  message="Some records are over a week old and exist only on this phone."
+                  action={{ label: 'Back up', onPress: () => router.navigate('/backup') }}
+                />
+              )}
               {!hasSessions && (
                 <PillButton icon="plus" label="Record first entry" onPress={() => router.navigate('/entry')} />
               )}

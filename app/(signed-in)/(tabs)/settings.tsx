@@ -10,9 +10,17 @@ import { ListRow } from '@/components/lists/ListRow';
 import { ThemeRow } from '@/components/lists/ThemeRow';
 import { AppText } from '@/components/text/AppText';
 import { useDependencies } from '@/context/DependenciesContext';
+import { formatLastBackup } from '@/domain/backup/reminder';
 import { ROLE_LABELS } from '@/domain/user';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
-import { selectCurrentSite, selectCurrentUser, selectIsAdmin, selectSites } from '@/store/accountSlice';
+import {
+  selectCurrentSite,
+  selectCurrentUser,
+  selectIsAdmin,
+  selectLastBackupAt,
+  selectSites,
+} from '@/store/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 import { usersApi } from '@/store/usersApi';
 
@@ -22,6 +30,8 @@ export default function SettingsScreen(): ReactElement {
   const isAdmin = useAppSelector(selectIsAdmin);
   const site = useAppSelector(selectCurrentSite);
   const sites = useAppSelector(selectSites);
+  const lastBackupAt = useAppSelector(selectLastBackupAt);
+  const now = useCurrentMinute();
   const users = useScreenQuery(usersApi.useListUsersQuery, isAdmin ? undefined : skipToken).data;
 
   return (
@@ -47,6 +57,22 @@ export default function SettingsScreen(): ReactElement {
       <Card>
         <ThemeRow />
         <LinkRow href="/password" icon="key-outline" title="Change password" />
+      </Card>
+      <Card>
+        {isAdmin && (
+          <LinkRow
+            href="/backup"
+            icon="backup-restore"
+            title="Backup and restore"
+            subtitle={formatLastBackup(lastBackupAt, now)}
+          />
+        )}
+        <LinkRow
+          href="/transfer"
+          icon="swap-vertical"
+          title={isAdmin ? 'Import and export' : 'Export parked vehicles'}
+        />
+        {isAdmin && <LinkRow isDestructive href="/reset" icon="delete-outline" title="Reset data" />}
       </Card>
       <AppText size="caption" color="textMuted" align="center">
         {`Palang ${appVersion} · All data stays on this phone`}

@@ -1,11 +1,13 @@
 import { mkdir, rm } from 'node:fs/promises';
 import { launchPreviewBrowser } from '../support/previewBrowser';
 import { openPreviewPage } from '../support/previewPage';
+import { dataScenarios } from './dataScenarios';
 import { gateScenarios } from './gateScenarios';
+import { longestValuesScenario } from './longestValuesScenario';
 import { recordScenarios } from './recordScenarios';
 import { settingsScenarios } from './settingsScenarios';
 
-const SCENARIOS = [...gateScenarios, ...settingsScenarios, ...recordScenarios];
+const SCENARIOS = [...gateScenarios, ...settingsScenarios, ...recordScenarios, ...dataScenarios, longestValuesScenario];
 const OUTPUT_DIRECTORY = 'screenshots';
 // The larger phone is last, so that a scenario continues at its size.
 const PHONES = [

@@ -1,6 +1,6 @@
 import { IO_ERROR } from '../support/steps';
 
-/** Opens a screen while its query blocks, then while it fails, and ends on the loaded screen. */
+/** Opens a screen while its query fails, retries while it blocks, and ends on the loaded screen. */
 export async function captureQueryStates(app, name, controlName, pattern = 'FROM sessions') {
   await app.callControl('setSqlFault', { pattern, message: IO_ERROR });
   await app.pressControl(controlName);
@@ -8,8 +8,8 @@ export async function captureQueryStates(app, name, controlName, pattern = 'FROM
   await app.captureScreen(`${name}-error`);
   await app.callControl('setSqlFault', { pattern });
   await app.pressControl('Retry');
-  await app.getLabel('Loading').waitFor();
+  const skeleton = await app.getLabel('Loading').elementHandle();
   await app.captureScreen(`${name}-loading`);
   await app.callControl('setSqlFault', null);
-  await app.getLabel('Loading').waitFor({ state: 'hidden' });
+  await skeleton.waitForElementState('hidden');
 }

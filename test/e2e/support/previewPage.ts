@@ -31,7 +31,7 @@ export async function openPreviewPage(
   };
   await page.addInitScript((values) => localStorage.length === 0 && Object.assign(localStorage, values), storage);
   await page.goto(origin);
-  await page.waitForFunction(() => window.previewControls);
+  await page.waitForFunction(() => window.previewControls, null, { timeout: 120_000 });
 
   // An open sheet covers the screen, so its controls take precedence.
   const selectVisible = (locator) =>

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { TEST_PASSWORD } from '@/dev/testLogins';
 
 export const IO_ERROR = 'disk I/O error';
@@ -35,4 +36,14 @@ export async function recordEntry(app, plate) {
 
 export async function pickCalendarDay(app, year, month, day) {
   await app.page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
+}
+
+export async function downloadFile(app, controlName) {
+  const [download] = await Promise.all([app.page.waitForEvent('download'), app.pressControl(controlName)]);
+  return readFile(await download.path());
+}
+
+export async function pickFile(app, controlName, content, name = 'picked-file') {
+  const [fileChooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.pressControl(controlName)]);
+  await fileChooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
 }
