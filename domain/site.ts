@@ -1,4 +1,4 @@
-import { string } from 'yup';
+import { nameSchema } from './names';
 import type { VehicleType } from './vehicle';
 
 export const SITE_TYPES = ['general', 'school', 'campus', 'shop'] as const;
@@ -32,7 +32,7 @@ export const DEFAULT_SITE_DETAILS: Omit<SiteDetails, 'name'> = {
   showsTicketAfterEntry: true,
 };
 
-export const siteNameSchema = string().trim().required('Enter a site name').max(40, 'Use 40 characters or fewer');
+export const siteNameSchema = nameSchema.required('Enter a site name').max(40, 'Use 40 characters or fewer');
 
 export function isAtCapacity(capacity: number | null, activeCount: number): boolean {
   return capacity !== null && activeCount >= capacity;

@@ -1,4 +1,5 @@
 import { ref, string } from 'yup';
+import { nameSchema } from './names';
 
 export const ROLES = ['attendant', 'admin'] as const;
 type Role = (typeof ROLES)[number];
@@ -20,8 +21,7 @@ export interface PasswordCredential {
   salt: string;
 }
 
-export const usernameSchema = string()
-  .trim()
+export const usernameSchema = nameSchema
   .required('Enter a username')
   .matches(/^.{3,20}$/, { message: 'Use 3 to 20 characters', excludeEmptyString: true });
 
