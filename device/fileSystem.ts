@@ -14,18 +14,24 @@ function getExportFile(fileName: string): File {
   return new File(directory, fileName);
 }
 
+/**
+ * On Android a listed file's `name` is the end of its document ID, not its display name: `backup.json` in a
+ * subdirectory, `1A2B-3C4D:backup.json` in the root of a volume, and `msf:42` with a provider that has opaque IDs.
+ */
 async function copyIntoDirectory(uri: string, directory: Directory): Promise<FileInfo> {
   const source = new File(uri);
-  const findCopy = (): File | Directory | undefined => directory.list().find(({ name }) => name === source.name);
+  const existingUris = new Set(directory.list().map((entry) => entry.uri));
+  const listNewEntries = (): (File | Directory)[] => directory.list().filter((entry) => !existingUris.has(entry.uri));
+  const hasSourceName = (entry: File | Directory): boolean => entry.name.endsWith(source.name);
   try {
     await source.copy(directory);
   } catch (error) {
-    findCopy()?.delete();
+    listNewEntries().find(hasSourceName)?.delete();
     throw error;
   }
-  const copy = findCopy();
+  const copy = listNewEntries().find((entry) => hasSourceName(entry) || entry.size === source.size);
   if (!copy) throw new Error(`Directory ${directory.uri} does not list ${source.name} after the copy`);
-  return { uri: copy.uri, name: copy.name, sizeBytes: copy.size ?? 0 };
+  return { uri: copy.uri, name: source.name, sizeBytes: copy.size ?? 0 };
 }
 
 export const fileSystem: FileSystem = {
