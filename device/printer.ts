@@ -3,8 +3,15 @@ import { hasNativeErrorCode } from './nativeError';
 import type { Printer } from './types';
 
 export const printer: Printer = {
-  async renderPdf({ html, widthPoints, heightPoints }) {
-    const { uri } = await printToFileAsync({ html, width: widthPoints, height: heightPoints });
+  async renderPdf({ html, widthPoints, heightPoints, marginPoints }) {
+    const { uri } = await printToFileAsync({
+      html,
+      width: widthPoints,
+      height: heightPoints,
+      margins: { top: marginPoints, right: marginPoints, bottom: marginPoints, left: marginPoints },
+      // Without textZoom, Android's WebView applies the system font scale and the content overflows the page.
+      textZoom: 100,
+    });
     return uri;
   },
 

@@ -56,7 +56,7 @@ export interface ReadableFile {
 }
 
 export interface PickedDirectory {
-  /** Resolves to the copy as the directory lists it. A failed copy leaves no file. */
+  /** Resolves to the copy as the directory lists it. Never replaces or deletes a file that was there before. */
   copyFile(uri: string): Promise<FileInfo>;
 }
 
@@ -83,6 +83,8 @@ export interface HtmlDocument {
   html: string;
   widthPoints: number;
   heightPoints: number;
+  /** The margin of every page on iOS. Android takes it from the `@page` rule in `html`. */
+  marginPoints: number;
 }
 
 export interface Printer {

@@ -6,7 +6,7 @@ import { formatPaymentStatus, listDetailFields, listReceiptLines } from '@/domai
 import type { CompletedSession, SessionDetail } from '@/domain/session';
 import { buildRollDocument, renderField } from './rollDocument';
 
-const BASE_HEIGHT_POINTS = 255;
+const BASE_HEIGHT_POINTS = 225;
 const FEE_LINE_HEIGHT_POINTS = 24;
 
 export function buildReceiptDocument(detail: SessionDetail<CompletedSession>, currency: string): HtmlDocument {

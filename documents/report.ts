@@ -9,12 +9,13 @@ import { formatReportScope, type NamedTotals, type Report } from '@/domain/repor
 import { renderHtmlPage } from './htmlPage';
 import { renderIncomeChart } from './reportChart';
 
-const A4_SIZE = { widthPoints: 595, heightPoints: 842 };
+const A4_PAGE = { widthPoints: 595, heightPoints: 842, marginPoints: 36 };
 /** WebKit does not repeat a thead in print, so a long table is split into tables that each fit on a page. */
 const ROWS_PER_PAGE = 37;
 
+/** Only iOS has -webkit-touch-callout. It applies marginPoints natively, and must not add the CSS margin to it. */
 const STYLES = `
-  @page { margin: 36pt; }
+  @supports not (-webkit-touch-callout: none) { @page { margin: ${A4_PAGE.marginPoints}pt; } }
   * { box-sizing: border-box; margin: 0; }
   body { font: 9pt/12pt Roboto, Helvetica, Arial, sans-serif; color: #2e251f; font-variant-numeric: tabular-nums; }
   header { padding-bottom: 10pt; border-bottom: 2pt solid #bf3f0b; }
@@ -115,5 +116,5 @@ export function buildReportDocument(report: Report, { currency, now, username }:
     <h2>Income by ${getChartScale(byDay.length).unit}</h2>
     ${totals.income > 0 ? renderIncomeChart(buildChartBuckets(byDay, now)) : '<p>No income in this period.</p>'}
     ${renderTables(report, getCurrencySymbol(currency))}`;
-  return { ...A4_SIZE, html: renderHtmlPage('Parking report', STYLES, bodyHtml) };
+  return { ...A4_PAGE, html: renderHtmlPage('Parking report', STYLES, bodyHtml) };
 }

@@ -5,6 +5,9 @@ import { renderHtmlPage } from './htmlPage';
 
 /** 58 mm. The side padding leaves the 48 mm that a thermal print head covers. */
 const ROLL_WIDTH_POINTS = 164;
+/** The widest capitals wrap the site name at 8 characters. iOS prints a CSS point at 16/15 of its size. */
+const HEADING_LINE_LENGTH = 8;
+const HEADING_LINE_HEIGHT_POINTS = 16;
 
 const STYLES = `
   @page { margin: 0; }
@@ -29,9 +32,12 @@ export function buildRollDocument(page: {
   siteName: string;
   title: string;
   bodyHtml: string;
+  /** Excludes the site name. */
   heightPoints: number;
 }): HtmlDocument {
   const heading = `<h1>${escapeHtml(page.siteName)}</h1><p>${escapeHtml(page.title)}</p>`;
   const html = renderHtmlPage(page.title, STYLES, heading + page.bodyHtml);
-  return { html, widthPoints: ROLL_WIDTH_POINTS, heightPoints: page.heightPoints };
+  const headingLineCount = Math.ceil(page.siteName.length / HEADING_LINE_LENGTH);
+  const heightPoints = page.heightPoints + headingLineCount * HEADING_LINE_HEIGHT_POINTS;
+  return { html, widthPoints: ROLL_WIDTH_POINTS, heightPoints, marginPoints: 0 };
 }

@@ -7,7 +7,7 @@ import type { SessionDetail } from '@/domain/session';
 import { VEHICLE_LABELS } from '@/domain/vehicle';
 import { buildRollDocument, renderField } from './rollDocument';
 
-const TICKET_HEIGHT_POINTS = 320;
+const TICKET_HEIGHT_POINTS = 275;
 
 export async function buildTicketDocument({ session, site }: SessionDetail): Promise<HtmlDocument> {
   const bodyHtml = `

@@ -14,6 +14,17 @@ it('sizes a ticket for a 58 mm roll, with an inline QR code', async () => {
   });
 });
 
+it.each([
+  [8, 291],
+  [40, 355],
+])('gives a ticket whose site name has %i characters a page of %i points', async (nameLength, expectedHeight) => {
+  const detail = await buildDetail();
+
+  const ticket = await buildTicketDocument({ ...detail, site: { ...detail.site, name: 'W'.repeat(nameLength) } });
+
+  expect(ticket.heightPoints).toBe(expectedHeight);
+});
+
 it('escapes names', async () => {
   const { html } = buildReceiptDocument(await buildDetail(), 'IDR');
 
