@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { TEST_PASSWORD } from '@/dev/testLogins';
@@ -23,6 +23,13 @@ const FONT_PATHS = [
   '@expo-google-fonts/roboto-mono/700Bold/RobotoMono_700Bold.ttf',
   '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
 ];
+
+function parsePermissions(manifest, { isRemoved }) {
+  return (manifest.match(/<uses-permission\s[^>]+>/g) ?? [])
+    .filter((tag) => tag.includes('tools:node="remove"') === isRemoved)
+    .map((tag) => /android:name="(?:android\.permission\.)?([^"]+)"/.exec(tag)[1])
+    .sort();
+}
 
 for (const platform of ['android', 'ios']) {
   describe(`the ${platform} bundle from npm run bundle`, () => {
@@ -59,14 +66,8 @@ for (const platform of ['android', 'ios']) {
 describe('the generated native projects', () => {
   const projectDirectory = createTemporaryDirectory();
   const readProjectFile = (path) => readFileSync(join(projectDirectory, path), 'utf8');
-
-  function listPermissions(sourceSet, { isRemoved }) {
-    const tags = readProjectFile(`android/app/src/${sourceSet}/AndroidManifest.xml`).match(/<uses-permission [^>]+>/g);
-    return tags
-      .filter((tag) => tag.includes('tools:node="remove"') === isRemoved)
-      .map((tag) => /android\.permission\.(\w+)/.exec(tag)[1])
-      .sort();
-  }
+  const listPermissions = (sourceSet, options) =>
+    parsePermissions(readProjectFile(`android/app/src/${sourceSet}/AndroidManifest.xml`), options);
 
   // Prebuild rewrites package.json and the native directories, so it runs on a copy.
   before(() => {
@@ -98,9 +99,47 @@ describe('the generated native projects', () => {
     ]);
   });
 
+  test('remove every permission but the camera that an installed library declares', () => {
+    const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
+    const declaredPermissions = Object.keys(packages)
+      .map((packagePath) => join(packagePath, 'android/src/main/AndroidManifest.xml'))
+      .filter((manifestPath) => existsSync(manifestPath))
+      .flatMap((manifestPath) => parsePermissions(readFileSync(manifestPath, 'utf8'), { isRemoved: false }));
+    const removedPermissions = ['main', 'release'].flatMap((sourceSet) =>
+      listPermissions(sourceSet, { isRemoved: true }),
+    );
+
+    assert.deepEqual(
+      declaredPermissions.filter((name) => !removedPermissions.includes(name)),
+      ['CAMERA'],
+    );
+  });
+
   test('turn off Android cloud backup', () => {
     assert.match(readProjectFile('android/app/src/main/AndroidManifest.xml'), /android:allowBackup="false"/);
   });
+
+  test('reference the data extraction rules in the Android manifest', () => {
+    assert.match(
+      readProjectFile('android/app/src/main/AndroidManifest.xml'),
+      /android:dataExtractionRules="@xml\/data_extraction_rules"/,
+    );
+  });
+
+  for (const tagName of ['cloud-backup', 'device-transfer']) {
+    test(`exclude every storage domain from Android ${tagName}`, () => {
+      const rules = readProjectFile('android/app/src/main/res/xml/data_extraction_rules.xml');
+      const [section] = new RegExp(`<${tagName}>.*</${tagName}>`, 's').exec(rules);
+
+      assert.deepEqual(section.match(/(?<=<exclude domain=")\w+(?=" path="\.")/g), [
+        'root',
+        'file',
+        'database',
+        'sharedpref',
+        'external',
+      ]);
+    });
+  }
 
   test('exclude the documents directory from iCloud backup', () => {
     assert.match(readProjectFile('ios/Palang/AppDelegate.swift'), /isExcludedFromBackup = true/);
