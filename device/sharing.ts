@@ -1,14 +1,14 @@
-import { shareAsync, type SharingOptions } from 'expo-sharing';
+import { shareAsync } from 'expo-sharing';
 import type { FileType, Sharing } from './types';
 
-// Android reads mimeType and iOS reads UTI.
-const SHARING_OPTIONS: Record<FileType, SharingOptions> = {
-  png: { mimeType: 'image/png', UTI: 'public.png' },
-  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
-  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
-  json: { mimeType: 'application/json', UTI: 'public.json' },
+// Only Android reads mimeType. iOS takes the type from the file extension.
+const MIME_TYPES: Record<FileType, string> = {
+  png: 'image/png',
+  pdf: 'application/pdf',
+  csv: 'text/csv',
+  json: 'application/json',
 };
 
 export const sharing: Sharing = {
-  shareFile: (uri, fileType) => shareAsync(uri, SHARING_OPTIONS[fileType]),
+  shareFile: (uri, fileType) => shareAsync(uri, { mimeType: MIME_TYPES[fileType] }),
 };
