@@ -2,12 +2,16 @@ import type { SqlExecutor, SqliteConnection, SqliteDriver, SqlParameters } from 
 import { runWithErrorCode } from '@/domain/errors';
 import { listPendingMigrations } from './migrations';
 
-/** secure_delete overwrites the pages that a restore frees, so that replaced records leave the file. */
+/**
+ * secure_delete overwrites the pages that a restore frees, so that replaced records leave the file.
+ * cache_size is 16 MB, because the month of index pages that each keystroke on Entry reads exceeds the default 2 MB.
+ */
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
-  PRAGMA secure_delete = ON;`;
+  PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -16000;`;
 
 async function runInTransaction<Result>(
   connection: SqliteConnection,

@@ -42,17 +42,38 @@ export class SessionsTable {
     return new Set(rows.map(({ plateKey }) => plateKey));
   }
 
+  /** Resolves to false, and writes nothing, when the ticketCode is in use or the plate is parked at the site. */
+  async insertIfUnique({
+    id,
+    siteId,
+    ticketCode,
+    plate,
+    vehicleType,
+    entryAt,
+    entryUserId,
+  }: ActiveSession): Promise<boolean> {
+    const changedRowCount = await this.sql.runStatement(
+      `INSERT INTO sessions (id, site_id, ticket_code, plate, plate_key, vehicle_type, entry_at, entry_user_id, status)
+       VALUES ($id, $siteId, $ticketCode, $plate, $plateKey, $vehicleType, $entryAt, $entryUserId, 'active')
+       ON CONFLICT DO NOTHING`,
+      { id, siteId, ticketCode, plate, plateKey: toPlateKey(plate), vehicleType, entryAt, entryUserId },
+    );
+    return changedRowCount === 1;
+  }
+
   /** Inserts the batch in one statement, because each call crosses to native code. */
   async insertSessions(sessions: ParkingSession[]): Promise<void> {
-    const rows = sessions.map((session) => ({ ...session, plateKey: toPlateKey(session.plate) }));
+    const rows = sessions.map((session) => ({ plateKey: toPlateKey(session.plate), ...session }));
+    // Without the materialized JSONB, json_each renders a session as text again for each of its columns.
     await this.sql.runStatement(
       `INSERT INTO sessions (id, site_id, ticket_code, plate, plate_key, vehicle_type, entry_at, entry_user_id, status,
          exit_at, exit_user_id, fee, payment_method, void_reason, tariff_snapshot)
+       WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each($rows))
        SELECT value ->> 'id', value ->> 'siteId', value ->> 'ticketCode', value ->> 'plate', value ->> 'plateKey',
          value ->> 'vehicleType', value ->> 'entryAt', value ->> 'entryUserId', value ->> 'status', value ->> 'exitAt',
          value ->> 'exitUserId', value ->> 'fee', value ->> 'paymentMethod', value ->> 'voidReason',
          value ->> 'tariffSnapshot'
-       FROM json_each($rows)`,
+       FROM batch`,
       { rows: JSON.stringify(rows) },
     );
   }

@@ -73,7 +73,6 @@ export const voidSchema = object({
 
 export function buildActiveSession(entry: SessionEntry): ActiveSession {
   return {
-    ...entry,
     status: 'active',
     exitAt: null,
     exitUserId: null,
@@ -81,6 +80,7 @@ export function buildActiveSession(entry: SessionEntry): ActiveSession {
     tariffSnapshot: null,
     paymentMethod: null,
     voidReason: null,
+    ...entry,
   };
 }
 

@@ -4,11 +4,11 @@ import { normalizePlate, parsePlate, type PlateSuggestion } from '@/domain/plate
 import { toSearchKey } from '@/domain/search';
 import { type ActiveSession, buildActiveSession, type ParkingSession } from '@/domain/session';
 import type { SiteTariffs } from '@/domain/tariff';
+import { generateTicketCode } from '@/domain/ticketCode';
 import type { User } from '@/domain/user';
 import type { VehicleType } from '@/domain/vehicle';
 import { assertSiteAccess, getOpenSite, type SiteInput } from './access';
 import type { Dependencies } from './dependencies';
-import { generateUnusedTicketCode } from './ticketCodes';
 
 const MIN_SUGGESTION_KEY_LENGTH = 3;
 const MAX_SUGGESTION_COUNT = 3;
@@ -74,19 +74,22 @@ export async function recordEntry(
   const plate = parsePlate(input.plate);
   return repo.runTransaction(async (tables) => {
     const site = await getOpenSite(tables, currentUser, input.siteId);
-    const duplicate = await tables.sessions.findActiveByPlate(site.id, plate);
-    if (duplicate) throw new AppError('duplicatePlate', `Plate "${plate}" has active session ${duplicate.id}`);
+    const entryAt = clock.getTime().toISOString();
+    // Repeats only after a ticketCode collision.
+    while (true) {
+      const session = buildActiveSession({
+        id: crypto.createId(),
+        siteId: site.id,
+        ticketCode: generateTicketCode(crypto.getRandomBytes),
+        plate,
+        vehicleType: input.vehicleType,
+        entryAt,
+        entryUserId: currentUser.id,
+      });
+      if (await tables.sessions.insertIfUnique(session)) return session;
 
-    const session = buildActiveSession({
-      id: crypto.createId(),
-      siteId: site.id,
-      ticketCode: await generateUnusedTicketCode(tables, crypto),
-      plate,
-      vehicleType: input.vehicleType,
-      entryAt: clock.getTime().toISOString(),
-      entryUserId: currentUser.id,
-    });
-    await tables.sessions.insertSessions([session]);
-    return session;
+      const duplicate = await tables.sessions.findActiveByPlate(site.id, plate);
+      if (duplicate) throw new AppError('duplicatePlate', `Plate "${plate}" has active session ${duplicate.id}`);
+    }
   });
 }

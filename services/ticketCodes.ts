@@ -2,7 +2,7 @@ import type { Tables } from '@/database/repo';
 import type { Crypto } from '@/device/types';
 import { generateTicketCode } from '@/domain/ticketCode';
 
-export async function generateUnusedTicketCode(
+async function generateUnusedTicketCode(
   tables: Tables,
   crypto: Crypto,
   reservedCodes?: Set<string | null>,

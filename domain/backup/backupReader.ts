@@ -7,6 +7,7 @@ import { SessionParser } from './sessionParser';
 
 /** A backup nests 4 levels deep. The parser's work per value grows with the depth. */
 const MAX_DEPTH = 16;
+const { LEFT_BRACE, RIGHT_BRACE, LEFT_BRACKET, RIGHT_BRACKET, STRING } = TokenType;
 
 export interface BackupContents {
   header: BackupHeader;
@@ -62,15 +63,15 @@ export class BackupReader {
 
   /** The parser emits no value for an empty `sessions` array, so its presence is read from the tokens. */
   private trackStructure(token: TokenType, value: unknown): void {
-    this.hasRootObject ||= token === TokenType.LEFT_BRACE;
+    this.hasRootObject ||= token === LEFT_BRACE;
     if (!this.hasRootObject) throw new AppError('notABackup', 'File does not start with a JSON object');
 
-    if (token === TokenType.STRING) this.lastString = value;
-    if (token === TokenType.LEFT_BRACKET && this.depth === 1 && this.lastString === 'sessions') {
+    if (token === STRING) this.lastString = value;
+    if (token === LEFT_BRACKET && this.depth === 1 && this.lastString === 'sessions') {
       this.addMember('sessions', []);
     }
-    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) this.depth += 1;
-    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) this.depth -= 1;
+    if (token === LEFT_BRACE || token === LEFT_BRACKET) this.depth += 1;
+    if (token === RIGHT_BRACE || token === RIGHT_BRACKET) this.depth -= 1;
     if (this.depth > MAX_DEPTH) throw new AppError('backupMalformed', `JSON depth exceeds ${MAX_DEPTH}`);
   }
 

@@ -13,6 +13,9 @@ export const ID_PATTERN = /^[\w-]{1,64}$/;
 /** Returns the time in the stored UTC form, or undefined when `value` is not an ISO time with an offset. */
 export function toStoredTime(value: unknown): string | undefined {
   if (typeof value !== 'string' || !ISO_TIME_PATTERN.test(value)) return undefined;
+  // Date reads the stored form several times faster than parseISO, and the round trip proves that it is that form.
+  const storedTime = new Date(value);
+  if (isSupportedTime(storedTime) && storedTime.toISOString() === value) return value;
   const time = parseISO(value);
   return isSupportedTime(time) ? time.toISOString() : undefined;
 }
