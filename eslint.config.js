@@ -11,8 +11,13 @@ const UNSHIPPED_IMPORTS = {
   message: 'Code that ships imports nothing from dev/, test/, bench/ or Node.',
 };
 const NETWORK_IMPORTS = {
-  regex: '^(expo/fetch|expo-updates|expo-network|axios)$',
+  regex: '^(expo/fetch|expo-file-system/legacy|expo-updates|expo-network|axios)$',
   message: 'The app has no network code.',
+};
+const NETWORK_NAMED_IMPORTS = {
+  regex: '^(@reduxjs/toolkit/query|expo-file-system)',
+  importNames: ['fetchBaseQuery', 'DownloadTask', 'UploadTask'],
+  message: NETWORK_IMPORTS.message,
 };
 const FRAMEWORK_IMPORTS = {
   regex: '^(react|expo|@expo|@reduxjs)|^@/(app|components|constants|context|hooks|store)/|^@/device/(?!types$)',
@@ -33,6 +38,16 @@ const NETWORK_METHODS = [
   'upload',
   'createUploadTask',
 ];
+const HERMES_MISSING_GLOBALS = ['Iterator', 'Buffer', 'FinalizationRegistry', 'Temporal', 'WebAssembly'];
+const HERMES_MISSING_METHODS = [
+  'toSorted',
+  'getOrInsert',
+  'getOrInsertComputed',
+  'toHex',
+  'fromHex',
+  'toBase64',
+  'fromBase64',
+];
 const HERMES_MESSAGE = 'Hermes lacks this built-in.';
 const INTL_MESSAGE = 'Intl output differs between Android, iOS and Node; use domain/format.ts.';
 
@@ -49,7 +64,7 @@ const SQL_SYNTAX = {
 };
 
 function restrictImports(files, patterns) {
-  const allPatterns = [UNSHIPPED_IMPORTS, NETWORK_IMPORTS, NAVIGATION_IMPORTS, ...patterns];
+  const allPatterns = [UNSHIPPED_IMPORTS, NETWORK_IMPORTS, NETWORK_NAMED_IMPORTS, NAVIGATION_IMPORTS, ...patterns];
   return { files, rules: { 'no-restricted-imports': ['error', { patterns: allPatterns }] } };
 }
 
@@ -91,8 +106,7 @@ module.exports = defineConfig([
       'no-restricted-globals': [
         'error',
         ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_IMPORTS.message })),
-        { name: 'Iterator', message: HERMES_MESSAGE },
-        { name: 'Buffer', message: HERMES_MESSAGE },
+        ...HERMES_MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
         { name: 'Intl', message: INTL_MESSAGE },
       ],
       'no-restricted-properties': [
@@ -102,10 +116,12 @@ module.exports = defineConfig([
           property,
           message: INTL_MESSAGE,
         })),
-        { property: 'toSorted', message: HERMES_MESSAGE },
+        ...HERMES_MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
         { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
         { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
         { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
+        { object: 'RegExp', property: 'escape', message: HERMES_MESSAGE },
+        { object: 'Math', property: 'sumPrecise', message: HERMES_MESSAGE },
       ],
       'no-restricted-syntax': ['error', ITERATOR_HELPER_SYNTAX, SQL_SYNTAX],
     },
