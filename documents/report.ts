@@ -79,16 +79,17 @@ function renderTables({ totals, byDay, byVehicleType, bySite, byAttendant }: Rep
     );
   }
 
+  const dayTable = renderTable(
+    'By day',
+    ['Day', 'Entries', 'Exits', `Income (${symbol})`],
+    byDay.map((day) => [format(parseISO(day.date), 'EEE d MMM yyyy'), day.entryCount, day.exitCount, day.income]),
+    ['Total', totals.entryCount, totals.exitCount, totals.income],
+  );
   return [
     renderGrouping('Vehicle type', byVehicleType),
     bySite.length > 1 ? renderGrouping('Site', bySite) : '',
     renderGrouping('Attendant', byAttendant),
-    renderTable(
-      'By day',
-      ['Day', 'Entries', 'Exits', `Income (${symbol})`],
-      byDay.map((day) => [format(parseISO(day.date), 'EEE d MMM yyyy'), day.entryCount, day.exitCount, day.income]),
-      ['Total', totals.entryCount, totals.exitCount, totals.income],
-    ),
+    byDay.length > 1 ? dayTable : '',
   ].join('');
 }
 
