@@ -26,6 +26,7 @@ export const accountSlice = createSlice({
   },
   selectors: {
     selectAccount: (state) => state.account,
+    selectCurrentUserOrNull: (state) => state.account?.currentUser ?? null,
     selectIsAdmin: (state) => state.account?.currentUser?.role === 'admin',
     selectTheme: (state) => state.account?.settings.theme ?? 'system',
     selectLastBackupAt: (state) => requireField(state, 'settings').lastBackupAt,
@@ -46,5 +47,6 @@ export const {
   selectSites,
   selectCurrency,
   selectCurrentUser,
+  selectCurrentUserOrNull,
   selectCurrentSite,
 } = accountSlice.selectors;

@@ -5,7 +5,7 @@ import type { Dependencies } from '@/services/dependencies';
 import { resetData, type ResetInput } from '@/services/reset';
 import { restoreBackup, type RestoreInput } from '@/services/restore';
 import { completeSetup } from '@/services/setup';
-import { selectAccount, selectCurrentUser, setAccount } from './accountSlice';
+import { selectCurrentUser, selectCurrentUserOrNull, setAccount } from './accountSlice';
 import { api } from './api';
 import type { AppThunk, RootState } from './store';
 import { dismissToast } from './toastSlice';
@@ -27,7 +27,7 @@ export const accountThunks = {
   signIn: createAccountThunk(signIn),
   signOut: createAccountThunk(signOut),
   restoreBackup: createAccountThunk((dependencies, input: RestoreInput, state) =>
-    restoreBackup(dependencies, selectAccount(state)?.currentUser ?? null, input),
+    restoreBackup(dependencies, selectCurrentUserOrNull(state), input),
   ),
   resetData: createAccountThunk((dependencies, input: ResetInput, state) =>
     resetData(dependencies, selectCurrentUser(state), input),

@@ -4,7 +4,7 @@ import { saveBackup, shareBackup } from '@/services/backup';
 import type { ProgressInput } from '@/services/exportFiles';
 import { countRecords } from '@/services/reset';
 import { pickBackup } from '@/services/restore';
-import { selectAccount } from './accountSlice';
+import { selectCurrentUserOrNull } from './accountSlice';
 import { api } from './api';
 import { createAccountQueryFn, createPublicQueryFn, createQueryFn } from './queryFn';
 import type { RootState } from './store';
@@ -16,7 +16,7 @@ export const dataApi = api.injectEndpoints({
     shareBackup: build.mutation({ queryFn: createQueryFn(shareBackup) }),
     pickBackup: build.mutation({
       queryFn: createPublicQueryFn((dependencies, input: ProgressInput, { getState }) =>
-        pickBackup(dependencies, selectAccount(getState() as RootState)?.currentUser ?? null, input),
+        pickBackup(dependencies, selectCurrentUserOrNull(getState() as RootState), input),
       ),
     }),
     shareActiveCsv: build.mutation({ queryFn: createQueryFn(shareActiveCsv) }),

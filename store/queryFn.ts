@@ -3,7 +3,7 @@ import { type SerializedAppError, serializeError } from '@/domain/errors';
 import type { User } from '@/domain/user';
 import { loadAccount } from '@/services/account';
 import type { Dependencies } from '@/services/dependencies';
-import { selectCurrentUser, setAccount } from './accountSlice';
+import { selectCurrentUser, selectCurrentUserOrNull, setAccount } from './accountSlice';
 import type { RootState } from './store';
 
 type Service<Input, Result> = (dependencies: Dependencies, currentUser: User, input: Input) => Promise<Result>;
@@ -37,7 +37,9 @@ export function createAccountQueryFn<Result, Input = void>(service: Service<Inpu
   return createPublicQueryFn(async (dependencies, input: Input, { getState, dispatch }) => {
     const currentUser = selectCurrentUser(getState() as RootState);
     const result = await service(dependencies, currentUser, input);
-    dispatch(setAccount(await loadAccount(dependencies, currentUser.id)));
+    const account = await loadAccount(dependencies, currentUser.id);
+    // A sign-out can complete while a long service runs, and setAccount would undo it.
+    if (selectCurrentUserOrNull(getState() as RootState)?.id === currentUser.id) dispatch(setAccount(account));
     return result;
   });
 }

@@ -1,6 +1,9 @@
 import { TEST_PASSWORD } from '@/dev/testLogins';
+import { saveBackup } from '@/services/backup';
+import { selectCurrentUserOrNull } from '@/store/accountSlice';
 import { accountThunks } from '@/store/accountThunks';
 import { gateApi } from '@/store/gateApi';
+import { createAccountQueryFn } from '@/store/queryFn';
 import { createAppStore } from '@/store/store';
 import { createInstallation } from '../support/installation';
 
@@ -15,4 +18,19 @@ it('holds no record, site name or username after sign-out', async () => {
   await dispatch(accountThunks.signOut());
 
   expect(JSON.stringify(getState())).not.toMatch(/B 1234 XY|North Gate|owner/);
+});
+
+it('stays signed out when a backup finishes after sign-out', async () => {
+  const { dependencies } = await createInstallation();
+  const { dispatch, getState } = createAppStore(dependencies);
+  await dispatch(accountThunks.signIn({ username: 'owner', password: TEST_PASSWORD }));
+  const directory = await dependencies.fileSystem.pickDirectory();
+  jest.spyOn(dependencies.fileSystem, 'pickDirectory').mockResolvedValue({
+    copyFile: (uri) => dispatch(accountThunks.signOut()).then(() => directory.copyFile(uri)),
+  });
+
+  // Sign-out aborts the endpoint's promise, so await its queryFn, which keeps running.
+  await createAccountQueryFn(saveBackup)({}, { dispatch, getState, extra: dependencies });
+
+  expect(selectCurrentUserOrNull(getState())).toBeNull();
 });
