@@ -1,4 +1,4 @@
-import { endOfMonth, startOfMonth, subDays } from 'date-fns';
+import { startOfMonth, subDays } from 'date-fns';
 import type { Tables } from '@/database/repo';
 import { isPastReminderAge } from '@/domain/backup/reminder';
 import { type DayTotals, listLocalDays, toDayInterval } from '@/domain/days';
@@ -30,7 +30,7 @@ export async function getDashboard(
     hasSessions: await tables.totals.hasSessions(siteId),
     activeCounts: await tables.totals.countActiveSessions(siteId),
     days: await tables.totals.listDayTotals(siteId, listLocalDays(subDays(now, CHART_DAY_COUNT - 1), now)),
-    monthIncome: await tables.totals.sumIncome(siteId, toDayInterval(startOfMonth(now), endOfMonth(now))),
+    monthIncome: await tables.totals.sumIncome(siteId, toDayInterval(startOfMonth(now), now)),
     isBackupDue: currentUser.role === 'admin' && (await isBackupDue(tables, now)),
   }));
 }

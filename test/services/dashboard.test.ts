@@ -28,6 +28,16 @@ it('starts the month at local midnight on its first day', async () => {
   expect((await readDashboard(installation)).monthIncome).toBe(2_000);
 });
 
+it('ends the month today, as a report of This month does, after the clock is set back', async () => {
+  const installation = await createInstallation();
+  for (const exitTime of ['2027-01-20T09:00+07:00', '2027-01-08T09:00+07:00']) {
+    installation.dependencies.clock.setTime(exitTime);
+    await installation.insertCompletedSession({ minutesAgo: 30 });
+  }
+
+  expect((await readDashboard(installation)).monthIncome).toBe(2_000);
+});
+
 it('counts a voided session as neither an entry nor an exit', async () => {
   const installation = await createInstallation();
   await installation.insertVoidedSession();
