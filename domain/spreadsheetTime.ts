@@ -23,21 +23,18 @@ const ZONE_OFFSETS: Record<string, string> = { z: 'Z', utc: 'Z', gmt: 'Z', wib: 
 
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun|sen|sel|rab|kam|jum|sab|min)[a-z']*[.,]* /;
 const BASIC_ISO_PREFIX = /^(\d{4})(\d\d)(\d\d)t(\d\d)(\d\d)(\d\d)/;
-/** Captures the date, hour, minute, second, am or pm, zone name and offset. */
+/** Captures the date, hour, minute, second, am or pm, and either a zone name or an offset of up to 14 hours. */
 const DATE_TIME_PATTERN =
-  /^(.+?\d)(?:t|,? (?:at |pukul )?)(\d\d?)[:.](\d\d)(?:[:.](\d\d(?:[.,]\d+)?))? ?(?:([ap])\.?m\.?)? ?(z|utc|gmt|wib|wita|wit)?([+-]\d\d(?::?\d\d)?)?$/;
+  /^(.+?\d)(?:t|,? (?:at |pukul )?)(\d\d?)[:.](\d\d)(?:[:.](\d\d(?:[.,]\d+)?))? ?(?:([ap])\.?m\.?)? ?(?:(z|utc|gmt|wib|wita|wit)|(?:utc|gmt)?([+-](?:0\d|1[0-4])(?::?\d\d)?))?$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
 const YEAR_LAST_PATTERN = /^(\d\d?|[a-z]{3,})[-/., ]+(\d\d?|[a-z]{3,})[-/., ]+(\d{4}|\d\d)$/;
 const MAX_TEXT_LENGTH = 80;
 
+/** Returns an empty string for text over MAX_TEXT_LENGTH, which bounds the backtracking of the patterns. */
 function normalizeTimeText(text: string): string {
-  return text
-    .trim()
-    .slice(0, MAX_TEXT_LENGTH)
-    .toLowerCase()
-    .replace(/\s+/g, ' ')
-    .replace(WEEKDAY_PREFIX, '')
-    .replace(BASIC_ISO_PREFIX, '$1-$2-$3t$4:$5:$6');
+  const collapsedText = text.trim().toLowerCase().replace(/\s+/g, ' ');
+  if (collapsedText.length > MAX_TEXT_LENGTH) return '';
+  return collapsedText.replace(WEEKDAY_PREFIX, '').replace(BASIC_ISO_PREFIX, '$1-$2-$3t$4:$5:$6');
 }
 
 /** Returns the order that a numeric date proves by having exactly one number above 12. */

@@ -96,6 +96,7 @@ describe('entryAt', () => {
     'January 14, 2027 at 7:32 a.m.',
     'Kamis, 14 Januari 2027 pukul 07.32',
     '14/01/2027 08.32 WITA',
+    'Thu Jan 14 2027 08:32:00 GMT+0800',
   ])('reads %s', (text) => {
     expect(parseTimes([text])).toEqual(['2027-01-14T00:32:00.000Z']);
   });
@@ -106,6 +107,10 @@ describe('entryAt', () => {
     ['01/01/2027 11:05 PM', '2027-01-01T16:05:00.000Z'],
   ])('reads %s as %s', (text, expectedTime) => {
     expect(parseTimes([text])).toEqual([expectedTime]);
+  });
+
+  it('reads a PM that follows a long run of spaces', () => {
+    expect(parseTimes([`${'2027-01-13 07:32'.padEnd(100)}PM`])).toEqual(['2027-01-13T12:32:00.000Z']);
   });
 
   it.each([
@@ -119,6 +124,8 @@ describe('entryAt', () => {
     '1 Foo 2027 07:00',
     '0027-01-14 07:00',
     '2027-01-13 07:00 EST',
+    '2027-01-13T07:00+70:00',
+    '2027-01-13 07:00 WIB+01',
   ])('skips %s', (text) => {
     expect(parseTimes([text])).toEqual(['invalidTime']);
   });
