@@ -1,7 +1,9 @@
 import { string } from 'yup';
 
-/** Yup's own trim() throws a TypeError for an array or an object, which a damaged backup can hold. */
-export const nameSchema = string().transform((value: unknown) => (typeof value === 'string' ? value.trim() : value));
+/** A damaged backup can hold any type here. Yup's own trim() casts a number to text, and throws for an object. */
+export const nameSchema = string().transform((_value: unknown, input: unknown) =>
+  typeof input === 'string' ? input.trim() : input,
+);
 
 /** Usernames and site names ignore case and surrounding spaces. */
 export function toNameKey(name: string): string {

@@ -61,13 +61,16 @@ export async function pickBackup(
 
   const { bulk, sites } = dependencies.repo;
   const removedSites = (await sites.listSites()).filter((site) => !header.sites.some(({ id }) => id === site.id));
+  const phoneCounts = await bulk.countRecords();
+  const firstChangeAt = await bulk.findFirstChangeAfter(header.exportedAt);
   return {
     file,
     exportedAt: header.exportedAt,
     backupCounts: { siteCount: header.sites.length, sessionCount },
-    phoneCounts: await bulk.countRecords(),
+    phoneCounts,
     removedSiteNames: removedSites.map(({ name }) => name),
-    hasNewerRecords: (await bulk.findFirstChangeAfter(header.exportedAt)) !== null,
+    // An imported session keeps its earlier entryAt, so only sessionCount reveals it.
+    hasNewerRecords: firstChangeAt !== null || phoneCounts.sessionCount > sessionCount,
   };
 }
 

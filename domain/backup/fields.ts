@@ -5,7 +5,7 @@ import { AppError } from '../errors';
 import { MAX_AMOUNT, MAX_PERIOD_MINUTES, type Tariff, TARIFF_MODES } from '../tariff';
 import { VEHICLE_TYPES } from '../vehicle';
 
-const ISO_TIME_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
+const ISO_TIME_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-](0\d|1[0-4]):?\d\d)$/;
 
 /** An id is used in routes and in the QR payload, so it holds none of their separators. */
 export const ID_PATTERN = /^[\w-]{1,64}$/;

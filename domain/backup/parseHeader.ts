@@ -31,7 +31,7 @@ const userSchema = object({
   id: idSchema,
   username: usernameSchema,
   passwordHash: string().required().matches(PASSWORD_HASH_PATTERN),
-  salt: string().required(),
+  salt: string().strict().required(),
   role: string().oneOf(ROLES).required(),
   active: boolean().required(),
   createdAt: timeSchema,

@@ -2,7 +2,13 @@ import { TEST_PASSWORD } from '@/dev/testLogins';
 import { startApp } from '@/services/account';
 import { signIn } from '@/services/authentication';
 import { pickBackup, restoreBackup } from '@/services/restore';
-import { createPopulatedInstallation, restoreText, saveBackupText, setPickedFile } from '../support/databaseFiles';
+import {
+  createPopulatedInstallation,
+  importText,
+  restoreText,
+  saveBackupText,
+  setPickedFile,
+} from '../support/databaseFiles';
 
 let installation, backupText, expectedTables;
 
@@ -65,6 +71,19 @@ it('compares the file with the phone', async () => {
   });
 });
 
+it('reports a later import as a newer record, although its entryAt precedes the backup', async () => {
+  await importText(installation, 'plate,vehicleType,entryAt\nD 9 A,car,2027-01-08 07:00');
+  setPickedFile(installation.dependencies, backupText);
+
+  expect((await pickBackup(installation.dependencies, installation.admin, {})).hasNewerRecords).toBe(true);
+});
+
+it('reports no newer record when the phone is as it was backed up', async () => {
+  setPickedFile(installation.dependencies, backupText);
+
+  expect((await pickBackup(installation.dependencies, installation.admin, {})).hasNewerRecords).toBe(false);
+});
+
 it.each([pickBackup, restoreBackup])('refuses %p while signed out once users exist', async (service) => {
   await expect(service(installation.dependencies, null, {})).rejects.toMatchObject({ code: 'accessDenied' });
 });
@@ -123,6 +142,9 @@ it.each([
   ],
   ['backupFieldInvalid', { path: 'tariffs[0].firstAmount' }, ({ tariffs }) => (tariffs[0].firstAmount = '2.000')],
   ['backupFieldInvalid', { path: 'users[0].passwordHash' }, ({ users }) => (users[0].passwordHash = 'plain')],
+  ['backupFieldInvalid', { path: 'users[0].salt' }, ({ users }) => (users[0].salt = 0)],
+  ['backupFieldInvalid', { path: 'users[0].username' }, ({ users }) => (users[0].username = false)],
+  ['backupFieldInvalid', { path: 'exportedAt' }, (backup) => (backup.exportedAt = '2027-01-08T09:42+70:00')],
   ['backupDuplicate', { name: 'ticket id' }, ({ sessions }) => (sessions[1].id = sessions[0].id)],
   ['backupDuplicate', { name: 'ticket code' }, ({ sessions }) => (sessions[1].ticketCode = sessions[0].ticketCode)],
   [
