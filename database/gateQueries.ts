@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/device/types';
 import type { PlateSuggestion } from '@/domain/plate';
 import type { ActiveSession, CompletedSession, ParkingSession } from '@/domain/session';
-import { PLATE_MATCH, SEARCH_MATCH, selectSessions } from './sessionSql';
+import { findSession, PLATE_MATCH, SEARCH_MATCH, selectSessions } from './sessionSql';
 
 const NO_LIMIT = -1;
 
@@ -28,13 +28,12 @@ export class GateQueries {
     );
   }
 
-  async findLastEntry(siteId: string): Promise<ParkingSession | null> {
-    const [session] = await selectSessions(
+  findLastEntry(siteId: string): Promise<ParkingSession | null> {
+    return findSession(
       this.sql,
       `WHERE site_id = $siteId AND status IN ('active', 'completed') ORDER BY entry_at DESC LIMIT 1`,
       { siteId },
     );
-    return session ?? null;
   }
 
   /** Orders plates that exited since `exitedSince` before parked ones. A plate that is both counts as parked. */

@@ -27,3 +27,13 @@ export async function selectSessions<Session extends ParkingSession = ParkingSes
       (row.tariffSnapshot === null ? row : { ...row, tariffSnapshot: JSON.parse(row.tariffSnapshot) }) as Session,
   );
 }
+
+/** Like selectSessions, for `clauses` that match at most one row. */
+export async function findSession<Session extends ParkingSession = ParkingSession>(
+  sql: SqlExecutor,
+  clauses: string,
+  parameters: SqlParameters,
+): Promise<Session | null> {
+  const [session] = await selectSessions<Session>(sql, clauses, parameters);
+  return session ?? null;
+}

@@ -2,28 +2,24 @@ import type { SqlExecutor, SqlParameters } from '@/device/types';
 import { AppError } from '@/domain/errors';
 import { toPlateKey } from '@/domain/plate';
 import type { ActiveSession, CheckoutFields, ParkingSession, VoidFields } from '@/domain/session';
-import { selectSessions } from './sessionSql';
+import { findSession } from './sessionSql';
 
 export class SessionsTable {
   constructor(private readonly sql: SqlExecutor) {}
 
-  async findById(id: string): Promise<ParkingSession | null> {
-    const [session] = await selectSessions(this.sql, 'WHERE id = $id', { id });
-    return session ?? null;
+  findById(id: string): Promise<ParkingSession | null> {
+    return findSession(this.sql, 'WHERE id = $id', { id });
   }
 
-  async findByTicketCode(ticketCode: string): Promise<ParkingSession | null> {
-    const [session] = await selectSessions(this.sql, 'WHERE ticket_code = $ticketCode', { ticketCode });
-    return session ?? null;
+  findByTicketCode(ticketCode: string): Promise<ParkingSession | null> {
+    return findSession(this.sql, 'WHERE ticket_code = $ticketCode', { ticketCode });
   }
 
-  async findActiveByPlate(siteId: string, normalizedPlate: string): Promise<ActiveSession | null> {
-    const [session] = await selectSessions<ActiveSession>(
-      this.sql,
-      `WHERE site_id = $siteId AND plate_key = $plateKey AND status = 'active'`,
-      { siteId, plateKey: toPlateKey(normalizedPlate) },
-    );
-    return session ?? null;
+  findActiveByPlate(siteId: string, normalizedPlate: string): Promise<ActiveSession | null> {
+    return findSession(this.sql, `WHERE site_id = $siteId AND plate_key = $plateKey AND status = 'active'`, {
+      siteId,
+      plateKey: toPlateKey(normalizedPlate),
+    });
   }
 
   async findUsedTicketCodes(ticketCodes: string[]): Promise<Set<string>> {

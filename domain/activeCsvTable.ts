@@ -28,8 +28,8 @@ function findHeader(text: string): Header {
     const rows = Papa.parse<string[]>(text, { delimiter, preview: MAX_TITLE_ROW_COUNT + 1, fastMode: false }).data;
     for (const [index, cells] of rows.entries()) {
       const keys = cells.map(toHeaderKey);
-      if (REQUIRED_COLUMNS.every((name) => keys.includes(toHeaderKey(name))))
-        return { delimiter, rowNumber: index + 1, keys };
+      const isHeader = REQUIRED_COLUMNS.every((name) => keys.includes(toHeaderKey(name)));
+      if (isHeader) return { delimiter, rowNumber: index + 1, keys };
     }
   }
   throw new AppError('missingCsvHeader', `No row has the columns ${REQUIRED_COLUMNS.join(', ')}`);

@@ -1,5 +1,6 @@
 import { startOfDay } from 'date-fns';
 import { object, string } from 'yup';
+import { AppError, type ErrorCode } from './errors';
 import type { Site } from './site';
 import type { Tariff } from './tariff';
 import type { VehicleType } from './vehicle';
@@ -11,7 +12,7 @@ export const PAYMENT_LABELS: Record<PaymentMethod, string> = { cash: 'Cash', oth
 /** Completes the sentence "Paid …". */
 export const PAYMENT_PHRASES: Record<PaymentMethod, string> = { cash: 'in cash', other: 'by other method' };
 
-export interface SessionEntry {
+interface SessionEntry {
   id: string;
   siteId: string;
   ticketCode: string;
@@ -67,6 +68,12 @@ export interface SessionDetail<Session extends ParkingSession = ParkingSession> 
   exitUsername: string | null;
 }
 
+const STATUS_ERROR_CODES: Record<ParkingSession['status'], ErrorCode> = {
+  active: 'sessionActive',
+  completed: 'sessionCompleted',
+  voided: 'sessionVoided',
+};
+
 export const voidSchema = object({
   reason: string().trim().required('Enter a reason').max(120, 'Use 120 characters or fewer'),
 });
@@ -82,6 +89,18 @@ export function buildActiveSession(entry: SessionEntry): ActiveSession {
     voidReason: null,
     ...entry,
   };
+}
+
+export function assertStatus<Status extends ParkingSession['status']>(
+  session: ParkingSession,
+  expectedStatus: Status,
+): asserts session is Extract<ParkingSession, { status: Status }> {
+  if (session.status !== expectedStatus) {
+    throw new AppError(
+      STATUS_ERROR_CODES[session.status],
+      `Session ${session.id} has status "${session.status}", expected "${expectedStatus}"`,
+    );
+  }
 }
 
 export function isOvernight(entryAt: string, now: Date): boolean {

@@ -1,5 +1,5 @@
 import type { Tables } from '@/database/repo';
-import { AppError, type ErrorCode } from '@/domain/errors';
+import { AppError } from '@/domain/errors';
 import type { ParkingSession } from '@/domain/session';
 import type { Site } from '@/domain/site';
 import { hasSiteAccess, type User } from '@/domain/user';
@@ -12,12 +12,6 @@ export interface SessionInput {
   sessionId: string;
 }
 
-const STATUS_ERROR_CODES: Record<ParkingSession['status'], ErrorCode> = {
-  active: 'sessionActive',
-  completed: 'sessionCompleted',
-  voided: 'sessionVoided',
-};
-
 export function assertAdmin(user: User): void {
   if (user.role !== 'admin') {
     throw new AppError('accessDenied', `User ${user.id} has role "${user.role}", expected "admin"`);
@@ -27,18 +21,6 @@ export function assertAdmin(user: User): void {
 export function assertSiteAccess(user: User, siteId: string): void {
   if (!hasSiteAccess(user, siteId)) {
     throw new AppError('accessDenied', `User ${user.id} is not assigned to site ${siteId}`);
-  }
-}
-
-export function assertStatus<Status extends ParkingSession['status']>(
-  session: ParkingSession,
-  expectedStatus: Status,
-): asserts session is Extract<ParkingSession, { status: Status }> {
-  if (session.status !== expectedStatus) {
-    throw new AppError(
-      STATUS_ERROR_CODES[session.status],
-      `Session ${session.id} has status "${session.status}", expected "${expectedStatus}"`,
-    );
   }
 }
 

@@ -3,7 +3,7 @@ import type { FileInfo } from '@/device/types';
 import { type ActiveCsv, parseActiveCsv } from '@/domain/activeCsv';
 import { splitIntoChunks } from '@/domain/collections';
 import { toPlateKey } from '@/domain/plate';
-import { type ActiveSession, buildActiveSession } from '@/domain/session';
+import { buildActiveSession } from '@/domain/session';
 import type { DateOrder } from '@/domain/spreadsheetTime';
 import type { User } from '@/domain/user';
 import { assertAdmin, getOpenSite, type SiteInput } from './access';
@@ -48,17 +48,17 @@ export async function importSessions(
   return repo.runTransaction(async (tables) => {
     await getOpenSite(tables, currentUser, siteId);
     const result = await skipStoredDuplicates(tables, siteId, plan);
-    const sessions: ActiveSession[] = (await fillTicketCodes(tables, crypto, result.rows)).map(
-      ({ ticketCode, plate, vehicleType, entryAt }) =>
-        buildActiveSession({
-          id: crypto.createId(),
-          siteId,
-          ticketCode,
-          plate,
-          vehicleType,
-          entryAt,
-          entryUserId: currentUser.id,
-        }),
+    const rows = await fillTicketCodes(tables, crypto, result.rows);
+    const sessions = rows.map(({ ticketCode, plate, vehicleType, entryAt }) =>
+      buildActiveSession({
+        id: crypto.createId(),
+        siteId,
+        ticketCode,
+        plate,
+        vehicleType,
+        entryAt,
+        entryUserId: currentUser.id,
+      }),
     );
     for (const batch of splitIntoChunks(sessions, BATCH_SIZE)) await tables.sessions.insertSessions(batch);
     return result;
@@ -72,10 +72,13 @@ async function skipStoredDuplicates({ sessions }: Tables, siteId: string, csv: A
   const skippedRows = [...csv.skippedRows];
   for (const row of csv.rows) {
     const { rowNumber, plate, ticketCode } = row;
-    if (plateKeys.has(toPlateKey(plate))) skippedRows.push({ rowNumber, plate, reason: 'parkedPlate' });
-    else if (ticketCode && ticketCodes.has(ticketCode))
+    if (plateKeys.has(toPlateKey(plate))) {
+      skippedRows.push({ rowNumber, plate, reason: 'parkedPlate' });
+    } else if (ticketCode && ticketCodes.has(ticketCode)) {
       skippedRows.push({ rowNumber, plate, reason: 'usedTicketCode' });
-    else rows.push(row);
+    } else {
+      rows.push(row);
+    }
   }
   return { rows, skippedRows: skippedRows.sort((first, second) => first.rowNumber - second.rowNumber) };
 }

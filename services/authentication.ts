@@ -18,7 +18,7 @@ export function getRemainingLockSeconds({ repo, clock }: Dependencies): Promise<
 }
 
 export async function signIn(dependencies: Dependencies, { username, password }: SignInInput): Promise<Account> {
-  const { repo, clock, secureStore } = dependencies;
+  const { repo, clock } = dependencies;
   const remainingSeconds = await getRemainingLockSeconds(dependencies);
   if (remainingSeconds > 0) throw new AppError('signInLocked', `Sign-in is locked for ${remainingSeconds} s`);
 
@@ -33,13 +33,17 @@ export async function signIn(dependencies: Dependencies, { username, password }:
 
   await repo.signInLock.saveLock(INITIAL_SIGN_IN_LOCK);
   const account = await loadAccount(dependencies, user.id);
-  await runWithErrorCode('secureStoreFailed', () => secureStore.setUserId(user.id));
+  await storeUserId(dependencies, user.id);
   return account;
 }
 
 export async function signOut(dependencies: Dependencies): Promise<Account> {
   await clearStoredUserId(dependencies);
   return loadAccount(dependencies, null);
+}
+
+export function storeUserId({ secureStore }: Dependencies, userId: string): Promise<void> {
+  return runWithErrorCode('secureStoreFailed', () => secureStore.setUserId(userId));
 }
 
 export function clearStoredUserId({ secureStore }: Dependencies): Promise<void> {

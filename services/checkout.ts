@@ -1,9 +1,15 @@
 import type { Tables } from '@/database/repo';
 import { buildCheckoutQuote, type CheckoutQuote, isQuoteValid } from '@/domain/checkoutQuote';
-import type { ActiveSession, CheckoutFields, CompletedSession, PaymentMethod } from '@/domain/session';
+import {
+  type ActiveSession,
+  assertStatus,
+  type CheckoutFields,
+  type CompletedSession,
+  type PaymentMethod,
+} from '@/domain/session';
 import type { Tariff } from '@/domain/tariff';
 import type { User } from '@/domain/user';
-import { assertStatus, getAccessibleSession, type SessionInput } from './access';
+import { getAccessibleSession, type SessionInput } from './access';
 import type { Dependencies } from './dependencies';
 
 interface CheckoutInput {

@@ -9,7 +9,7 @@ import type { Dependencies } from './dependencies';
 
 const CHART_DAY_COUNT = 7;
 
-export interface Dashboard {
+interface Dashboard {
   hasSessions: boolean;
   activeCounts: Record<VehicleType, number>;
   /** Oldest first; the last element is today. */

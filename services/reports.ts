@@ -60,10 +60,8 @@ async function readTotals(
 ): Promise<{ byDay: DayTotals[]; groups: ExitGroup[] }> {
   const siteDays: DayTotals[] = [];
   const groups: ExitGroup[] = [];
-  for (const days of splitIntoChunks(
-    listLocalDays(parseISO(range.firstDate), parseISO(range.lastDate)),
-    DAYS_PER_QUERY,
-  )) {
+  const rangeDays = listLocalDays(parseISO(range.firstDate), parseISO(range.lastDate));
+  for (const days of splitIntoChunks(rangeDays, DAYS_PER_QUERY)) {
     for (const siteId of siteIds) {
       siteDays.push(...(await tables.totals.listDayTotals(siteId, days)));
       groups.push(...(await tables.totals.listExitGroups(siteId, joinIntervals(days))));

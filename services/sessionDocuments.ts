@@ -3,16 +3,16 @@ import { buildReceiptDocument } from '@/documents/receipt';
 import { buildTicketDocument } from '@/documents/ticket';
 import { runWithErrorCode } from '@/domain/errors';
 import { toPlateKey } from '@/domain/plate';
-import type { ParkingSession, SessionDetail } from '@/domain/session';
+import { assertStatus, type ParkingSession, type SessionDetail } from '@/domain/session';
 import type { User } from '@/domain/user';
-import { assertStatus, getAccessibleSession, type SessionInput } from './access';
+import { getAccessibleSession, type SessionInput } from './access';
 import type { Dependencies } from './dependencies';
 import { shareRenderedFile } from './exportFiles';
 import { getSessionDetail } from './sessions';
 
 type DocumentKind = 'ticket' | 'receipt';
 
-export interface DocumentInput extends SessionInput {
+interface DocumentInput extends SessionInput {
   kind: DocumentKind;
 }
 

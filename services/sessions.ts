@@ -1,16 +1,9 @@
 import { toSearchKey } from '@/domain/search';
-import { type ActiveSession, type SessionDetail, voidSchema } from '@/domain/session';
+import { type ActiveSession, assertStatus, type SessionDetail, voidSchema } from '@/domain/session';
 import type { SiteTariffs } from '@/domain/tariff';
 import type { User } from '@/domain/user';
 import { parseInput } from '@/domain/validation';
-import {
-  assertAdmin,
-  assertSiteAccess,
-  assertStatus,
-  getAccessibleSession,
-  type SessionInput,
-  type SiteInput,
-} from './access';
+import { assertAdmin, assertSiteAccess, getAccessibleSession, type SessionInput, type SiteInput } from './access';
 import type { Dependencies } from './dependencies';
 
 interface ActiveListInput extends SiteInput {

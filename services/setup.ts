@@ -1,16 +1,17 @@
 import { type Account, type SetupInput, setupSchema } from '@/domain/account';
-import { AppError, runWithErrorCode } from '@/domain/errors';
+import { AppError } from '@/domain/errors';
 import { DEFAULT_SITE_DETAILS } from '@/domain/site';
 import type { User } from '@/domain/user';
 import { parseInput } from '@/domain/validation';
 import { loadAccount } from './account';
+import { storeUserId } from './authentication';
 import type { Dependencies } from './dependencies';
 import { createCredential } from './passwords';
 import { insertSiteWithTariffs } from './sites';
 
 /** Creates the first site and its admin, and signs the admin in. */
 export async function completeSetup(dependencies: Dependencies, input: SetupInput): Promise<Account> {
-  const { repo, clock, crypto, secureStore } = dependencies;
+  const { repo, clock, crypto } = dependencies;
   const { siteName, siteType, username, password } = parseInput(setupSchema, input);
   const credential = await createCredential(dependencies, password);
   const admin: User = {
@@ -28,7 +29,7 @@ export async function completeSetup(dependencies: Dependencies, input: SetupInpu
     await insertSiteWithTariffs(dependencies, tables, { ...DEFAULT_SITE_DETAILS, name: siteName, siteType });
     await tables.users.insertUser(admin, credential);
     // Inside the transaction, so that a secure store failure leaves Setup repeatable.
-    await runWithErrorCode('secureStoreFailed', () => secureStore.setUserId(admin.id));
+    await storeUserId(dependencies, admin.id);
   });
   return loadAccount(dependencies, admin.id);
 }

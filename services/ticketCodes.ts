@@ -5,12 +5,12 @@ import { generateTicketCode } from '@/domain/ticketCode';
 async function generateUnusedTicketCode(
   tables: Tables,
   crypto: Crypto,
-  reservedCodes?: Set<string | null>,
+  reservedCodes: Set<string | null>,
 ): Promise<string> {
   let ticketCode: string;
   do {
     ticketCode = generateTicketCode(crypto.getRandomBytes);
-  } while (reservedCodes?.has(ticketCode) || (await tables.sessions.findByTicketCode(ticketCode)));
+  } while (reservedCodes.has(ticketCode) || (await tables.sessions.findByTicketCode(ticketCode)));
   return ticketCode;
 }
 

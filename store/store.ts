@@ -16,7 +16,7 @@ const rootReducer = combineSlices(accountSlice, toastSlice, api);
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Dependencies, UnknownAction>;
 export type AppThunk = ThunkAction<Promise<void>, RootState, Dependencies, UnknownAction>;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(dependencies: Dependencies): AppStore {
   return configureStore({

@@ -9,7 +9,7 @@ import { SessionParser } from './sessionParser';
 const MAX_DEPTH = 16;
 const { LEFT_BRACE, RIGHT_BRACE, LEFT_BRACKET, RIGHT_BRACKET, STRING } = TokenType;
 
-export interface BackupContents {
+interface BackupContents {
   header: BackupHeader;
   sessionCount: number;
 }
@@ -76,8 +76,9 @@ export class BackupReader {
   }
 
   private addMember(key: string, value: unknown): void {
-    if (key in this.members)
+    if (key in this.members) {
       throw new AppError('backupDuplicate', `Backup repeats the key ${key}`, { name: 'section' });
+    }
     if (key === 'formatVersion') assertFormatVersion(value);
     this.members[key] = value;
   }

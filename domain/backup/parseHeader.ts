@@ -77,8 +77,10 @@ export function assertKnownIds(
   }
 }
 
-function assertUnique(name: string, keys: string[]): void {
-  if (new Set(keys).size < keys.length) throw new AppError('backupDuplicate', `Backup repeats a ${name}`, { name });
+function assertUnique<Item>(name: string, items: Item[], getKey: (item: Item) => string): void {
+  if (new Set(items.map(getKey)).size < items.length) {
+    throw new AppError('backupDuplicate', `Backup repeats a ${name}`, { name });
+  }
 }
 
 function assertPresent(section: string, isPresent: boolean): void {
@@ -86,36 +88,20 @@ function assertPresent(section: string, isPresent: boolean): void {
 }
 
 function assertConsistent({ sites, users, tariffs }: BackupHeader): void {
-  assertUnique(
-    'site id',
-    sites.map(({ id }) => id),
-  );
-  assertUnique(
-    'site name',
-    sites.map(({ name }) => toNameKey(name)),
-  );
-  assertUnique(
-    'user id',
-    users.map(({ id }) => id),
-  );
-  assertUnique(
-    'username',
-    users.map(({ username }) => toNameKey(username)),
-  );
-  assertUnique(
-    'tariff',
-    tariffs.map(({ siteId, vehicleType }) => `${siteId} ${vehicleType}`),
-  );
-  for (const { siteIds } of users) assertUnique('site assignment', siteIds);
+  assertUnique('site id', sites, (site) => site.id);
+  assertUnique('site name', sites, (site) => toNameKey(site.name));
+  assertUnique('user id', users, (user) => user.id);
+  assertUnique('username', users, (user) => toNameKey(user.username));
+  assertUnique('tariff', tariffs, (tariff) => `${tariff.siteId} ${tariff.vehicleType}`);
+  for (const { siteIds } of users) assertUnique('site assignment', siteIds, (siteId) => siteId);
 
+  const hasOpenSite = sites.some((site) => !site.isArchived);
   assertKnownIds('site', [...tariffs.map(({ siteId }) => siteId), ...users.flatMap(({ siteIds }) => siteIds)], sites);
-  assertPresent(
-    'open site',
-    sites.some((site) => !site.isArchived),
-  );
+  assertPresent('open site', hasOpenSite);
   assertPresent('tariff for one of its vehicle types', tariffs.length === sites.length * VEHICLE_TYPES.length);
-  if (!users.some(isActiveAdmin))
+  if (!users.some(isActiveAdmin)) {
     throw new AppError('backupWithoutAdmin', 'Backup has no active user with role "admin"');
+  }
 }
 
 /** Checks the top-level `members` of a backup file, by themselves and against each other. */
