@@ -7,18 +7,31 @@ import { createInstallation } from '../support/installation';
 import { createTemporaryDirectory } from '../support/temporaryDirectories';
 import { createTestDependencies } from '../support/testDependencies';
 
-it('rolls back a failed transaction, and keeps a concurrent write out of it', async () => {
+async function writeThenFail({ settings }) {
+  await settings.setValue('theme', 'dark');
+  throw new Error('Injected failure');
+}
+
+it('rolls back a failed transaction', async () => {
   const { repo } = createTestDependencies();
 
-  await Promise.allSettled([
-    repo.runTransaction(async ({ settings }) => {
-      await settings.setValue('theme', 'dark');
-      throw new Error('Injected failure');
-    }),
-    repo.settings.setValue('currency', 'MYR'),
-  ]);
+  await expect(repo.runTransaction(writeThenFail)).rejects.toThrow('Injected failure');
 
-  expect(await repo.settings.getSettings()).toMatchObject({ theme: 'system', currency: 'MYR' });
+  expect((await repo.settings.getSettings()).theme).toBe('system');
+});
+
+it('keeps a concurrent write out of a transaction that rolls back', async () => {
+  const { repo } = createTestDependencies();
+  let concurrentWrite;
+
+  const transaction = repo.runTransaction((tables) => {
+    concurrentWrite = repo.settings.setValue('currency', 'MYR');
+    return writeThenFail(tables);
+  });
+  await expect(transaction).rejects.toThrow('Injected failure');
+  await concurrentWrite;
+
+  expect((await repo.settings.getSettings()).currency).toBe('MYR');
 });
 
 it('reports diskFull when SQLite has rolled the transaction back by itself', async () => {

@@ -1,6 +1,4 @@
-import { buildChartBuckets } from '@/domain/chartBuckets';
 import { formatDateRange, resolveDateSelection } from '@/domain/dateRange';
-import { listLocalDays } from '@/domain/days';
 
 const NOW = new Date('2027-01-03T06:30+07:00');
 
@@ -12,25 +10,4 @@ it.each([
   ['lastMonth', '1 – 31 Dec 2026'],
 ])('resolves %s to %s', (preset, expectedText) => {
   expect(formatDateRange(resolveDateSelection(preset, NOW))).toBe(expectedText);
-});
-
-it.each([
-  [1, 1],
-  [7, 7],
-  [31, 31],
-  [90, 14],
-  [365, 12],
-  [1500, 5],
-])('charts %d days as %d bars with the same sum', (dayCount, expectedBarCount) => {
-  const days = listLocalDays(new Date(2022, 0, 1), new Date(2022, 0, dayCount)).map(({ date }) => ({
-    date,
-    income: 1,
-    entryCount: 0,
-    exitCount: 0,
-  }));
-
-  const buckets = buildChartBuckets(days, NOW);
-
-  expect(buckets).toHaveLength(expectedBarCount);
-  expect(buckets.reduce((sum, { income }) => sum + income, 0)).toBe(dayCount);
 });

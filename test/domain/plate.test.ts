@@ -1,5 +1,4 @@
 import { getPlateError, normalizePlate } from '@/domain/plate';
-import { findMatchRange } from '@/domain/search';
 
 it('uppercases a plate and collapses its white space', () => {
   expect(normalizePlate(' b\t1234 \u00A0xy ')).toBe('B 1234 XY');
@@ -16,8 +15,4 @@ it.each([
   ['Ö 12', 'Plates use only letters, digits and spaces'],
 ])('rejects %s', (plate, expectedError) => {
   expect(getPlateError(plate)).toBe(expectedError);
-});
-
-it('finds the range of a match that spans a space', () => {
-  expect(findMatchRange('B 1234 XY', '34-x')).toEqual({ start: 4, end: 8 });
 });

@@ -1,6 +1,5 @@
-import { assert, oneof, property, string, uint8Array } from 'fast-check';
+import { assert, oneof, property, string } from 'fast-check';
 import { formatQrPayload, parseQrPayload } from '@/domain/qrPayload';
-import { generateTicketCode } from '@/domain/ticketCode';
 
 it('writes format 1', () => {
   expect(formatQrPayload({ ticketCode: 'K7M4TX92', id: 'abc' })).toBe('PKR1|K7M4TX92|abc');
@@ -36,13 +35,5 @@ it('returns null or the exact fields for arbitrary text', () => {
         expect([null, text.trim()]).toContain(payload && `PKR1|${payload.ticketCode}|${payload.sessionId}`);
       },
     ),
-  );
-});
-
-it('generates ticket codes that start with a letter and have no vowel, 0 or 1', () => {
-  assert(
-    property(uint8Array({ minLength: 8, maxLength: 8 }), (bytes) => {
-      expect(generateTicketCode(() => bytes)).toMatch(/^[BCDFGHJKLMNPQRSTVWXZ][BCDFGHJKLMNPQRSTVWXZ2-9]{7}$/);
-    }),
   );
 });

@@ -4,6 +4,7 @@ import { loadAccount } from '@/services/account';
 import { resolveScan } from '@/services/exit';
 import { voidSessions } from '@/services/sessions';
 import { switchSite } from '@/services/sites';
+import { createItemPicker } from '../support/createItemPicker';
 import { importText, restoreText, saveBackupText } from '../support/databaseFiles';
 import { createInstallation } from '../support/installation';
 import { ParkingModel } from './parkingModel';
@@ -12,7 +13,7 @@ const OPERATION_COUNT = 10_000;
 const OPERATIONS_PER_COMPARISON = 500;
 
 const sampler = new SessionSampler('model');
-const pickItem = (items) => items[sampler.pickInteger(0, items.length)];
+const pickItem = createItemPicker(sampler);
 const pickVehicle = () => ({
   plate: `B${pickItem([' ', ''])}${sampler.pickInteger(1, 16)}`,
   vehicleType: pickItem(['motorcycle', 'car']),

@@ -28,7 +28,7 @@ async function runUntilKilled(directory, runIndex, killDelayMs) {
     .map((line) => line.split(' '));
 }
 
-function isWhole({ status, fee, exit_at, exit_user_id, payment_method, tariff_snapshot }) {
+function hasConsistentCheckoutFields({ status, fee, exit_at, exit_user_id, payment_method, tariff_snapshot }) {
   const checkoutValues = [fee, exit_at, exit_user_id, payment_method, tariff_snapshot];
   return status === 'active'
     ? checkoutValues.every((value) => value === null)
@@ -58,7 +58,7 @@ it('keeps every acknowledged write, and no half-completed session, through 50 ki
     const isStored = ([id, write]) => (write === 'entry' ? statusById.has(id) : statusById.get(id) === 'completed');
     expect(database.pragma('integrity_check', { simple: true })).toBe('ok');
     expect(acknowledgements.filter((acknowledgement) => !isStored(acknowledgement))).toEqual([]);
-    expect(rows.filter((row) => !isWhole(row))).toEqual([]);
+    expect(rows.filter((row) => !hasConsistentCheckoutFields(row))).toEqual([]);
     database.close();
   }
 });

@@ -21,26 +21,27 @@ it('checks an exported vehicle out on another install by its original QR ticket,
   expect(await source.checkOutSession(session)).toMatchObject({ fee: 45_000 });
 });
 
-it('skips a plate that is parked here, and a ticketCode of any session on the phone', async () => {
+it('skips a plate that is parked at the site', async () => {
   const installation = await createInstallation();
   await installation.insertActiveSession({ plate: 'B 1 A' });
-  const { ticketCode } = await installation.insertCompletedSession({ siteId: (await installation.insertSite()).id });
 
-  const result = await importText(
-    installation,
-    `${HEADER},B1A,car,2027-01-08 07:00\n${ticketCode},B 2 A,car,2027-01-08 07:00`,
-  );
-
-  expect(result).toMatchObject({
+  expect(await importText(installation, `${HEADER},B1A,car,2027-01-08 07:00`)).toMatchObject({
     rows: [],
-    skippedRows: [
-      { rowNumber: 2, reason: 'parkedPlate' },
-      { rowNumber: 3, reason: 'usedTicketCode' },
-    ],
+    skippedRows: [{ rowNumber: 2, reason: 'parkedPlate' }],
   });
 });
 
-it('generates a missing ticketCode, and retries a collision with a code in the file', async () => {
+it('skips the ticketCode of a finished session at another site', async () => {
+  const installation = await createInstallation();
+  const { ticketCode } = await installation.insertCompletedSession({ siteId: (await installation.insertSite()).id });
+
+  expect(await importText(installation, `${HEADER}${ticketCode},B 2 A,car,2027-01-08 07:00`)).toMatchObject({
+    rows: [],
+    skippedRows: [{ rowNumber: 2, reason: 'usedTicketCode' }],
+  });
+});
+
+it('retries a generated ticketCode that collides with one in the file', async () => {
   const installation = await createInstallation();
   jest
     .spyOn(installation.dependencies.crypto, 'getRandomBytes')

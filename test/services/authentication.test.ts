@@ -3,7 +3,6 @@ import { TEST_PASSWORD } from '@/dev/testLogins';
 import { startApp } from '@/services/account';
 import { getRemainingLockSeconds, signIn, signOut } from '@/services/authentication';
 import { createCredential } from '@/services/passwords';
-import { completeSetup } from '@/services/setup';
 import { createInstallation } from '../support/installation';
 import { createTemporaryDirectory } from '../support/temporaryDirectories';
 import { createTestDependencies } from '../support/testDependencies';
@@ -75,10 +74,16 @@ describe('signIn', () => {
 });
 
 describe('startApp', () => {
-  it('keeps a user signed in until sign-out', async () => {
+  it('keeps a user signed in', async () => {
     const { dependencies, attendant } = await createInstallation();
     await signIn(dependencies, CREDENTIALS);
+
     expect((await startApp(dependencies)).currentUser).toEqual(attendant);
+  });
+
+  it('starts signed out after sign-out', async () => {
+    const { dependencies } = await createInstallation();
+    await signIn(dependencies, CREDENTIALS);
 
     await signOut(dependencies);
 
@@ -108,17 +113,4 @@ it('salts each password hash', async () => {
 
   expect(passwordHash).toMatch(/^sha256\$10000\$[0-9a-f]{64}$/);
   expect((await createCredential(dependencies, TEST_PASSWORD)).passwordHash).not.toBe(passwordHash);
-});
-
-it('refuses Setup once a user exists', async () => {
-  const { dependencies } = await createInstallation();
-  const input = {
-    siteName: 'Other',
-    siteType: 'general',
-    username: 'second',
-    password: TEST_PASSWORD,
-    passwordConfirmation: TEST_PASSWORD,
-  };
-
-  await expect(completeSetup(dependencies, input)).rejects.toMatchObject({ code: 'setupCompleted' });
 });

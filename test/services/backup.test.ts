@@ -39,19 +39,26 @@ it('does not set lastBackupAt when the directory picker is cancelled', async () 
   expect(await readLastBackupAt()).toBeNull();
 });
 
-it('deletes a saved copy of the wrong size, and does not set lastBackupAt', async () => {
-  const directory = await dependencies.fileSystem.pickDirectory();
-  jest
-    .spyOn(dependencies.fileSystem, 'pickDirectory')
-    .mockResolvedValue({ copyFile: async (uri) => ({ ...(await directory.copyFile(uri)), sizeBytes: 1 }) });
+describe('a saved copy of the wrong size', () => {
+  beforeEach(async () => {
+    const directory = await dependencies.fileSystem.pickDirectory();
+    jest
+      .spyOn(dependencies.fileSystem, 'pickDirectory')
+      .mockResolvedValue({ copyFile: async (uri) => ({ ...(await directory.copyFile(uri)), sizeBytes: 1 }) });
 
-  await expect(saveBackup(dependencies, admin, {})).rejects.toMatchObject({ code: 'fileWriteFailed' });
+    await expect(saveBackup(dependencies, admin, {})).rejects.toMatchObject({ code: 'fileWriteFailed' });
+  });
 
-  expect(dependencies.fileSystem.listSavedPaths()).toEqual([]);
-  expect(await readLastBackupAt()).toBeNull();
+  it('is deleted', () => {
+    expect(dependencies.fileSystem.listSavedPaths()).toEqual([]);
+  });
+
+  it('does not set lastBackupAt', async () => {
+    expect(await readLastBackupAt()).toBeNull();
+  });
 });
 
-it('names a full disk, and leaves no partial file', async () => {
+it('leaves no partial file after diskFull', async () => {
   failFileWrites(dependencies, 'write failed: ENOSPC (No space left on device)');
 
   await expect(saveBackup(dependencies, admin, {})).rejects.toMatchObject({ code: 'diskFull' });

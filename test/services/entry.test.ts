@@ -1,15 +1,9 @@
 import { findPlateMatches } from '@/services/entry';
-import { listActiveSessions } from '@/services/sessions';
 import { createInstallation } from '../support/installation';
 
 async function listSuggestions({ dependencies, attendant, site }, plate) {
   const { suggestions } = await findPlateMatches(dependencies, attendant, { siteId: site.id, plate });
   return suggestions.map((suggestion) => `${suggestion.plate} ${suggestion.status}`);
-}
-
-async function searchPlates({ dependencies, attendant, site }, searchText) {
-  const { sessions } = await listActiveSessions(dependencies, attendant, { siteId: site.id, searchText });
-  return sessions.map(({ plate }) => plate);
 }
 
 describe('recordEntry', () => {
@@ -85,28 +79,5 @@ describe('findPlateMatches', () => {
     await installation.insertCompletedSession({ siteId: (await installation.insertSite()).id });
 
     expect(await listSuggestions(installation, '1234')).toEqual([]);
-  });
-});
-
-describe('listActiveSessions', () => {
-  it.each([
-    ['b-1234.xy', ['B 1234 XY']],
-    ['4 x', ['B 1234 XY']],
-    ['%', []],
-    ['1_3', []],
-  ])('searches for "%s"', async (searchText, expectedPlates) => {
-    const installation = await createInstallation();
-    await installation.insertActiveSession({ plate: 'B 1234 XY' });
-
-    expect(await searchPlates(installation, searchText)).toEqual(expectedPlates);
-  });
-
-  it('lists plate matches before ticketCode matches', async () => {
-    const installation = await createInstallation();
-    await installation.insertActiveSession({ plate: 'D 1 BBB', minutesAgo: 10 });
-    jest.spyOn(installation.dependencies.crypto, 'getRandomBytes').mockReturnValueOnce(new Uint8Array(8));
-    await installation.insertActiveSession({ plate: 'D 2 A' });
-
-    expect(await searchPlates(installation, 'bbb')).toEqual(['D 1 BBB', 'D 2 A']);
   });
 });

@@ -12,14 +12,14 @@ function readPage({ dependencies, admin, site }, filter = {}) {
   });
 }
 
-async function readAllIds(installation, siteIds, betweenPages = async () => undefined) {
+async function readAllIds(installation, siteIds, runBetweenPages = async () => undefined) {
   const ids = [];
   let cursor = null;
   do {
     const page = await readPage(installation, { siteIds, cursor });
     ids.push(...page.sessions.map(({ id }) => id));
     cursor = page.nextCursor;
-    await betweenPages();
+    await runBetweenPages();
   } while (cursor);
   return ids;
 }
@@ -75,8 +75,11 @@ describe('filters', () => {
     expect((await readPage(installation, filter)).sessions.map(({ plate }) => plate)).toEqual(expectedPlates);
   });
 
-  it('matches the start of a ticketCode, and not its end', async () => {
+  it('matches the start of a ticketCode', async () => {
     expect((await readPage(installation, { searchText: car.ticketCode.slice(0, 7) })).sessions).toEqual([car]);
+  });
+
+  it('does not match the end of a ticketCode', async () => {
     expect((await readPage(installation, { searchText: car.ticketCode.slice(1) })).sessions).toEqual([]);
   });
 });

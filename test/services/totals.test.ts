@@ -4,6 +4,7 @@ import { getDashboard } from '@/services/dashboard';
 import { listHistoryPage } from '@/services/history';
 import { shareReportCsv, shareReportPdf } from '@/services/reportExports';
 import { getReport } from '@/services/reports';
+import { createItemPicker } from '../support/createItemPicker';
 import { createInstallation } from '../support/installation';
 
 // The traffic runs from late November into early February, so sessions lie on both sides of each boundary.
@@ -46,7 +47,7 @@ beforeAll(async () => {
   input = { siteIds: sites.map(({ id }) => id), range: RANGE };
   const users = [admin, await insertUser({ username: 'roaming', siteIds: input.siteIds })];
   const sampler = new SessionSampler('totals');
-  const pickItem = (items) => items[sampler.pickInteger(0, items.length)];
+  const pickItem = createItemPicker(sampler);
 
   dependencies.clock.setTime('2026-11-28T00:00+07:00');
   while (dependencies.clock.getTime() < new Date('2027-02-03T06:30+07:00')) {
