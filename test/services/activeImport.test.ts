@@ -1,10 +1,15 @@
+import { parseActiveCsv } from '@/domain/activeCsv';
 import { formatQrPayload } from '@/domain/qrPayload';
 import { shareActiveCsv } from '@/services/activeExport';
+import { importSessions } from '@/services/activeImport';
 import { resolveScan } from '@/services/exit';
+import { archiveSite } from '@/services/sites';
 import { importText } from '../support/databaseFiles';
 import { createInstallation } from '../support/installation';
+import { mockTicketCodes } from '../support/mockTicketCodes';
 
 const HEADER = 'ticketCode,plate,vehicleType,entryAt\n';
+const ROW_WITHOUT_CODE = ',B 1 A,car,2027-01-08 07:00\n';
 
 it('checks an exported vehicle out on another install by its original QR ticket, for the same fee', async () => {
   const [source, target] = [await createInstallation(), await createInstallation()];
@@ -41,16 +46,38 @@ it('skips the ticketCode of a finished session at another site', async () => {
   });
 });
 
-it('retries a generated ticketCode that collides with one in the file', async () => {
-  const installation = await createInstallation();
-  jest
-    .spyOn(installation.dependencies.crypto, 'getRandomBytes')
-    .mockReturnValueOnce(new Uint8Array(8))
-    .mockReturnValueOnce(new Uint8Array(8).fill(1));
+it('skips a plate that was parked between the plan and its confirmation', async () => {
+  const { dependencies, admin, site, insertActiveSession } = await createInstallation();
+  const plan = parseActiveCsv(HEADER + ROW_WITHOUT_CODE, { now: dependencies.clock.getTime() });
+  await insertActiveSession({ plate: 'B 1 A' });
 
-  await importText(installation, `${HEADER},B 1 A,car,2027-01-08 07:00\nBBBBBBBB,B 2 A,car,2027-01-08 07:00`);
+  const { skippedRows } = await importSessions(dependencies, admin, { siteId: site.id, plan });
+
+  expect(skippedRows).toMatchObject([{ reason: 'parkedPlate' }]);
+});
+
+it.each([
+  ['a later row', [0, 1], `${ROW_WITHOUT_CODE}BBBBBBBB,B 2 A,car,2027-01-08 07:00`],
+  ['another generated code', [0, 0, 1], `,B 2 A,car,2027-01-08 07:00\n${ROW_WITHOUT_CODE}`],
+  ['a stored session', [2, 1], ROW_WITHOUT_CODE],
+])('retries a generated ticketCode that collides with %s', async (_title, bytes, rowsText) => {
+  const installation = await createInstallation();
+  mockTicketCodes(installation.dependencies, [2, ...bytes]);
+  await installation.insertActiveSession();
+
+  await importText(installation, HEADER + rowsText);
 
   expect(await installation.dependencies.repo.sessions.findByTicketCode('CCCCCCCC')).toMatchObject({ plate: 'B 1 A' });
+});
+
+it('refuses an import into an archived site', async () => {
+  const installation = await createInstallation();
+  const { id: siteId } = await installation.insertSite();
+  await archiveSite(installation.dependencies, installation.admin, { siteId });
+
+  await expect(importText(installation, HEADER + ROW_WITHOUT_CODE, siteId)).rejects.toMatchObject({
+    code: 'siteArchived',
+  });
 });
 
 it('refuses a file over 5 MB', async () => {

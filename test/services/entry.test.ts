@@ -1,5 +1,6 @@
-import { findPlateMatches } from '@/services/entry';
+import { findPlateMatches, getGateOverview } from '@/services/entry';
 import { createInstallation } from '../support/installation';
+import { mockTicketCodes } from '../support/mockTicketCodes';
 
 async function listSuggestions({ dependencies, attendant, site }, plate) {
   const { suggestions } = await findPlateMatches(dependencies, attendant, { siteId: site.id, plate });
@@ -29,15 +30,19 @@ describe('recordEntry', () => {
 
   it('retries a ticketCode collision', async () => {
     const { dependencies, insertActiveSession } = await createInstallation();
-    jest
-      .spyOn(dependencies.crypto, 'getRandomBytes')
-      .mockReturnValueOnce(new Uint8Array(8))
-      .mockReturnValueOnce(new Uint8Array(8))
-      .mockReturnValueOnce(new Uint8Array(8).fill(1));
+    mockTicketCodes(dependencies, [0, 0, 1]);
     await insertActiveSession({ plate: 'B 1 A' });
 
     expect(await insertActiveSession({ plate: 'B 2 A' })).toMatchObject({ ticketCode: 'CCCCCCCC' });
   });
+});
+
+it('skips a voided session for lastEntry', async () => {
+  const { dependencies, attendant, site, insertActiveSession, insertVoidedSession } = await createInstallation();
+  const session = await insertActiveSession({ plate: 'B 1 A', minutesAgo: 1 });
+  await insertVoidedSession({ plate: 'B 2 A' });
+
+  expect((await getGateOverview(dependencies, attendant, { siteId: site.id })).lastEntry).toEqual(session);
 });
 
 describe('findPlateMatches', () => {

@@ -51,6 +51,14 @@ it('loses and repeats no row when a checkout happens between pages', async () =>
   );
 });
 
+it('applies the filter to the totals of a day', async () => {
+  const installation = await createInstallation();
+  await installation.insertCompletedSession({ vehicleType: 'motorcycle' });
+  await installation.insertCompletedSession({ vehicleType: 'car', minutesAgo: 30 });
+
+  expect((await readPage(installation, { vehicleType: 'car' })).days).toMatchObject([{ exitCount: 1, income: 5_000 }]);
+});
+
 describe('filters', () => {
   let installation, car;
 

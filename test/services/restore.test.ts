@@ -49,6 +49,15 @@ it('restores a file without sites as one site', async () => {
   expect(installation.dumpTables().sessions).toHaveLength(3);
 });
 
+it('restores the theme and the currency', async () => {
+  const backup = JSON.parse(backupText);
+  Object.assign(backup.settings, { theme: 'dark', currency: 'MYR' });
+
+  const { settings } = await restoreText(installation, JSON.stringify(backup));
+
+  expect(settings).toMatchObject({ theme: 'dark', currency: 'MYR' });
+});
+
 it('stays signed out after a restart', async () => {
   await installation.dependencies.secureStore.setUserId(installation.admin.id);
 
@@ -71,17 +80,28 @@ it('compares the file with the phone', async () => {
   });
 });
 
-it('reports a later import as a newer record, although its entryAt precedes the backup', async () => {
-  await importText(installation, 'plate,vehicleType,entryAt\nD 9 A,car,2027-01-08 07:00');
-  setPickedFile(installation.dependencies, backupText);
+describe('hasNewerRecords', () => {
+  async function hasNewerRecords() {
+    setPickedFile(installation.dependencies, backupText);
+    return (await pickBackup(installation.dependencies, installation.admin, {})).hasNewerRecords;
+  }
 
-  expect((await pickBackup(installation.dependencies, installation.admin, {})).hasNewerRecords).toBe(true);
-});
+  it('is false when the phone is as it was backed up', async () => {
+    expect(await hasNewerRecords()).toBe(false);
+  });
 
-it('reports no newer record when the phone is as it was backed up', async () => {
-  setPickedFile(installation.dependencies, backupText);
+  it('is true after a checkout', async () => {
+    installation.dependencies.clock.advanceMinutes(1);
+    await installation.checkOutSession(expectedTables.sessions.find(({ status }) => status === 'active'));
 
-  expect((await pickBackup(installation.dependencies, installation.admin, {})).hasNewerRecords).toBe(false);
+    expect(await hasNewerRecords()).toBe(true);
+  });
+
+  it('is true after an import whose entryAt precedes the backup', async () => {
+    await importText(installation, 'plate,vehicleType,entryAt\nD 9 A,car,2027-01-08 07:00');
+
+    expect(await hasNewerRecords()).toBe(true);
+  });
 });
 
 it.each([pickBackup, restoreBackup])('refuses %p while signed out once users exist', async (service) => {
@@ -128,6 +148,7 @@ it.each([
   ['backupSectionMissing', { section: 'sessions' }, (backup) => (backup.sessions = null)],
   ['backupSectionMissing', { section: 'users' }, (backup) => delete backup.users],
   ['backupSectionMissing', { section: 'tariff for one of its vehicle types' }, ({ tariffs }) => tariffs.pop()],
+  ['backupSectionMissing', { section: 'open site' }, ({ sites }) => sites.forEach((site) => (site.isArchived = true))],
   ['backupFieldInvalid', { path: 'sessions[0].fee' }, ({ sessions }) => (sessions[0].fee = '4.000')],
   ['backupFieldInvalid', { path: 'sessions[2].fee' }, ({ sessions }) => (sessions[2].fee = 1_000)],
   [
@@ -152,6 +173,7 @@ it.each([
     { name: 'parked plate' },
     ({ sessions }) => sessions.push({ ...sessions[2], id: 'copy', ticketCode: 'AAAAAAAA' }),
   ],
+  ['backupDuplicate', { name: 'tariff' }, ({ tariffs }) => (tariffs[1] = tariffs[0])],
   ['backupDuplicate', { name: 'username' }, ({ users }) => (users[1].username = 'OWNER')],
   ['backupReferenceMissing', { name: 'user' }, ({ users }) => users.pop()],
   ['backupReferenceMissing', { name: 'site' }, ({ sessions }) => (sessions[0].siteId = 'absent')],

@@ -1,5 +1,6 @@
 import { listActiveSessions } from '@/services/sessions';
 import { createInstallation } from '../support/installation';
+import { mockTicketCodes } from '../support/mockTicketCodes';
 
 async function searchPlates({ dependencies, attendant, site }, searchText) {
   const { sessions } = await listActiveSessions(dependencies, attendant, { siteId: site.id, searchText });
@@ -22,7 +23,7 @@ describe('listActiveSessions', () => {
   it('lists plate matches before ticketCode matches', async () => {
     const installation = await createInstallation();
     await installation.insertActiveSession({ plate: 'D 1 BBB', minutesAgo: 10 });
-    jest.spyOn(installation.dependencies.crypto, 'getRandomBytes').mockReturnValueOnce(new Uint8Array(8));
+    mockTicketCodes(installation.dependencies, [0]);
     await installation.insertActiveSession({ plate: 'D 2 A' });
 
     expect(await searchPlates(installation, 'bbb')).toEqual(['D 1 BBB', 'D 2 A']);

@@ -1,3 +1,4 @@
+import { recordEntry } from '@/services/entry';
 import { deleteUser, updateUser } from '@/services/users';
 import { createInstallation } from '../support/installation';
 
@@ -15,6 +16,15 @@ it('refuses to delete the last active admin', async () => {
 
   await expect(deleteUser(dependencies, admin, { userId: admin.id })).rejects.toMatchObject({
     code: 'lastActiveAdmin',
+  });
+});
+
+it('refuses to delete a user who has only recorded an entry', async () => {
+  const { dependencies, admin, attendant, site } = await createInstallation();
+  await recordEntry(dependencies, attendant, { siteId: site.id, plate: 'B 1 A', vehicleType: 'car' });
+
+  await expect(deleteUser(dependencies, admin, { userId: attendant.id })).rejects.toMatchObject({
+    code: 'userHasSessions',
   });
 });
 
