@@ -6,12 +6,17 @@ export class ScanDebouncer {
 
   /** Records a detection, and returns true when `text` had been out of view for DEBOUNCE_MS. */
   acceptDetection(text: string, nowMs: number): boolean {
-    for (const [seenText, lastSeenMs] of this.lastSeenMsByText) {
-      if (Math.abs(nowMs - lastSeenMs) >= DEBOUNCE_MS) this.lastSeenMsByText.delete(seenText);
-    }
+    this.removeExpiredCodes(nowMs);
     const isNewPresentation = !this.lastSeenMsByText.has(text);
     this.lastSeenMsByText.set(text, nowMs);
     return isNewPresentation;
+  }
+
+  /** Call when the camera stops, so that restartTimers does not renew a code that has left the view. */
+  removeExpiredCodes(nowMs: number): void {
+    for (const [text, lastSeenMs] of this.lastSeenMsByText) {
+      if (Math.abs(nowMs - lastSeenMs) >= DEBOUNCE_MS) this.lastSeenMsByText.delete(text);
+    }
   }
 
   /** Call when the camera starts: time without scanning does not count as time out of view. */

@@ -30,3 +30,10 @@ it('does not count time without scanning', () => {
 
   expect(debouncer.acceptDetection('A', 60_500)).toBe(false);
 });
+
+it('accepts a code that had been out of view for two seconds when scanning stopped', () => {
+  debouncer.removeExpiredCodes(2_000);
+  debouncer.restartTimers(60_000);
+
+  expect(debouncer.acceptDetection('A', 60_500)).toBe(true);
+});
