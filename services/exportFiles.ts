@@ -7,7 +7,7 @@ export interface ProgressInput {
   onProgress?(fraction: number): void;
 }
 
-interface RenderedFile {
+export interface RenderedFile {
   /** The file name without its extension. */
   baseName: string;
   fileType: FileType;
@@ -19,14 +19,18 @@ export function openShareSheet({ sharing }: Dependencies, uri: string, fileType:
   return runWithErrorCode('shareFailed', () => sharing.shareFile(uri, fileType));
 }
 
-export async function shareRenderedFile(
-  dependencies: Dependencies,
+/** Resolves to the file's URI under its readable name, which the share sheet and the print dialog show. */
+export function exportRenderedFile(
+  { fileSystem }: Dependencies,
   { baseName, fileType, renderFile }: RenderedFile,
-): Promise<void> {
-  const uri = await runWithErrorCode('fileWriteFailed', async () =>
-    dependencies.fileSystem.moveToExports(await renderFile(), `${baseName}.${fileType}`),
+): Promise<string> {
+  return runWithErrorCode('fileWriteFailed', async () =>
+    fileSystem.moveToExports(await renderFile(), `${baseName}.${fileType}`),
   );
-  await openShareSheet(dependencies, uri, fileType);
+}
+
+export async function shareRenderedFile(dependencies: Dependencies, file: RenderedFile): Promise<void> {
+  await openShareSheet(dependencies, await exportRenderedFile(dependencies, file), file.fileType);
 }
 
 /** Streams text into a new export file. If `writeContent` fails, the partial file is deleted. */

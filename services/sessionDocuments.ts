@@ -7,7 +7,7 @@ import { assertStatus, type ParkingSession, type SessionDetail } from '@/domain/
 import type { User } from '@/domain/user';
 import { getAccessibleSession, type SessionInput } from './access';
 import type { Dependencies } from './dependencies';
-import { shareRenderedFile } from './exportFiles';
+import { exportRenderedFile, type RenderedFile, shareRenderedFile } from './exportFiles';
 import { getSessionDetail } from './sessions';
 
 type DocumentKind = 'ticket' | 'receipt';
@@ -32,6 +32,20 @@ async function buildDocument({ repo }: Dependencies, kind: DocumentKind, detail:
   return buildReceiptDocument({ ...detail, session }, currency);
 }
 
+async function prepareSessionPdf(
+  dependencies: Dependencies,
+  currentUser: User,
+  input: DocumentInput,
+): Promise<RenderedFile> {
+  const detail = await getSessionDetail(dependencies, currentUser, input);
+  const document = await buildDocument(dependencies, input.kind, detail);
+  return {
+    baseName: formatBaseName(input.kind, detail.session),
+    fileType: 'pdf',
+    renderFile: () => dependencies.printer.renderPdf(document),
+  };
+}
+
 export async function shareTicketImage(
   dependencies: Dependencies,
   currentUser: User,
@@ -50,13 +64,7 @@ export async function shareSessionPdf(
   currentUser: User,
   input: DocumentInput,
 ): Promise<void> {
-  const detail = await getSessionDetail(dependencies, currentUser, input);
-  const document = await buildDocument(dependencies, input.kind, detail);
-  await shareRenderedFile(dependencies, {
-    baseName: formatBaseName(input.kind, detail.session),
-    fileType: 'pdf',
-    renderFile: () => dependencies.printer.renderPdf(document),
-  });
+  await shareRenderedFile(dependencies, await prepareSessionPdf(dependencies, currentUser, input));
 }
 
 export async function printSessionPdf(
@@ -64,8 +72,6 @@ export async function printSessionPdf(
   currentUser: User,
   input: DocumentInput,
 ): Promise<void> {
-  const { printer } = dependencies;
-  const detail = await getSessionDetail(dependencies, currentUser, input);
-  const document = await buildDocument(dependencies, input.kind, detail);
-  await runWithErrorCode('printFailed', async () => printer.printPdf(await printer.renderPdf(document)));
+  const uri = await exportRenderedFile(dependencies, await prepareSessionPdf(dependencies, currentUser, input));
+  await runWithErrorCode('printFailed', () => dependencies.printer.printPdf(uri));
 }
