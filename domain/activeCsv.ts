@@ -88,7 +88,7 @@ function parseRecord(record: ActiveCsvRecord, now: Date, dateOrder: DateOrder | 
   if (ticketCode && !isTicketCode(ticketCode)) return 'invalidTicketCode';
 
   if (record.entryAt === '') return 'missingTime';
-  const entryTime = parseSpreadsheetTime(record.entryAt, dateOrder);
+  const entryTime = parseSpreadsheetTime(record.entryAt, now, dateOrder);
   if (!entryTime) return 'invalidTime';
   if (entryTime > now) return 'futureTime';
 

@@ -1,4 +1,4 @@
-import { lightFormat, parseISO } from 'date-fns';
+import { lightFormat, parseISO, subMonths } from 'date-fns';
 import { isSupportedTime } from './days';
 import { AppError } from './errors';
 
@@ -29,6 +29,8 @@ const DATE_TIME_PATTERN =
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
 const YEAR_LAST_PATTERN = /^(\d\d?|[a-z]{3,})[-/., ]+(\d\d?|[a-z]{3,})[-/., ]+(\d{4}|\d\d)$/;
 const MAX_TEXT_LENGTH = 80;
+/** An older date with a two-digit year may have its year first: 27-01-13 is not 27 January 2013. */
+const MAX_SHORT_YEAR_AGE_MONTHS = 10;
 
 /** Returns an empty string for text over MAX_TEXT_LENGTH, which bounds the backtracking of the patterns. */
 function normalizeTimeText(text: string): string {
@@ -86,7 +88,7 @@ function padNumber(value: number): string {
 }
 
 /** Reads ISO 8601, or a date and time as English and Indonesian spreadsheets write them. Returns null otherwise. */
-export function parseSpreadsheetTime(text: string, dateOrder: DateOrder | undefined): Date | null {
+export function parseSpreadsheetTime(text: string, now: Date, dateOrder: DateOrder | undefined): Date | null {
   const match = DATE_TIME_PATTERN.exec(normalizeTimeText(text));
   if (!match) return null;
   const [, dateText = '', hourText, minute, second = '00', meridiem, zoneName = '', offset = ZONE_OFFSETS[zoneName]] =
@@ -99,6 +101,7 @@ export function parseSpreadsheetTime(text: string, dateOrder: DateOrder | undefi
 
   const time = parseISO(`${dateParts.map(padNumber).join('-')}T${clockTime}:${second}${offset ?? ''}`);
   if (!isSupportedTime(time)) return null;
+  if (!/\d{4}/.test(dateText) && time < subMonths(now, MAX_SHORT_YEAR_AGE_MONTHS)) return null;
   // A local time that daylight saving skips comes back as another hour.
   return offset || lightFormat(time, 'HH:mm') === clockTime ? time : null;
 }
