@@ -1,5 +1,5 @@
 import { calculateFee, type FeeLine } from './fee';
-import { formatAmount, formatDuration, formatNumber } from './format';
+import { formatAmount, formatDuration, formatNumber, joinPhrases, preventWrapping } from './format';
 import type { TariffRules } from './tariff';
 
 export function formatFeeLine(line: FeeLine): string {
@@ -10,7 +10,9 @@ export function formatFeeLine(line: FeeLine): string {
 function formatCharge(line: FeeLine): string {
   switch (line.kind) {
     case 'grace':
-      return line.graceMinutes === 0 ? 'Under 1 min' : `Grace period · up to ${formatDuration(line.graceMinutes)}`;
+      return line.graceMinutes === 0
+        ? 'Under 1 min'
+        : joinPhrases('Grace period', preventWrapping(`up to ${formatDuration(line.graceMinutes)}`));
     case 'flat':
       return 'Flat rate';
     case 'fullDays':
@@ -21,7 +23,10 @@ function formatCharge(line: FeeLine): string {
     case 'firstPeriod':
       return `First ${formatDuration(line.periodMinutes)}`;
     case 'nextPeriods':
-      return `Next ${formatDuration(line.durationMinutes)} · ${formatNumber(line.periodCount)} × ${formatNumber(line.periodAmount)}`;
+      return joinPhrases(
+        `Next ${formatDuration(line.durationMinutes)}`,
+        preventWrapping(`${formatNumber(line.periodCount)} × ${formatNumber(line.periodAmount)}`),
+      );
   }
 }
 
@@ -30,7 +35,7 @@ export function formatEntryPrice(tariff: TariffRules, currency: string): string 
   const amount = formatAmount(calculateStartingAmount(tariff), currency);
   if (tariff.mode === 'flat') return `${amount} flat`;
   const period = tariff.firstMinutes === 60 ? 'hour' : formatDuration(tariff.firstMinutes);
-  return `${amount} first ${period}`;
+  return `${amount} ${preventWrapping(`first ${period}`)}`;
 }
 
 export function formatStartingPrice(tariff: TariffRules, currency: string): string {

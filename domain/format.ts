@@ -6,17 +6,26 @@ export function formatNumber(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
+/** Replaces each space with a no-break space, so that `text` wraps as one word. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
+/** Separates `phrases` with a middle dot, which never starts a line. */
+export function joinPhrases(...phrases: string[]): string {
+  return phrases.join('\u00A0· ');
+}
+
 export function getCurrencySymbol(currency: string): string {
   return currency === 'IDR' ? 'Rp' : currency;
 }
 
-/** The no-break space keeps the symbol and the number on one line. */
 export function formatAmount(amount: number, currency: string): string {
-  return `${getCurrencySymbol(currency)}\u00A0${formatNumber(amount)}`;
+  return preventWrapping(`${getCurrencySymbol(currency)} ${formatNumber(amount)}`);
 }
 
 export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+  return preventWrapping(`${formatNumber(count)} ${count === 1 ? singular : plural}`);
 }
 
 export function formatDuration(durationMinutes: number): string {
@@ -25,7 +34,7 @@ export function formatDuration(durationMinutes: number): string {
     { value: Math.floor((durationMinutes % minutesInDay) / minutesInHour), unit: 'h' },
     { value: durationMinutes % minutesInHour, unit: 'min' },
   ].filter(({ value }) => value > 0);
-  return parts.map(({ value, unit }) => `${value} ${unit}`).join(' ') || '0 min';
+  return preventWrapping(parts.map(({ value, unit }) => `${value} ${unit}`).join(' ') || '0 min');
 }
 
 export function formatTime(isoTime: string): string {
@@ -39,7 +48,8 @@ export function formatDateTime(isoTime: string): string {
 /** Omits the date when it is the day of `now`, and the year when it is the year of `now`. */
 export function formatShortDateTime(isoTime: string, now: Date): string {
   if (isSameDay(isoTime, now)) return formatTime(isoTime);
-  return isSameYear(isoTime, now) ? format(isoTime, 'd MMM, HH:mm') : formatDateTime(isoTime);
+  const date = format(isoTime, isSameYear(isoTime, now) ? 'd MMM' : 'd MMM yyyy');
+  return `${preventWrapping(date)}, ${formatTime(isoTime)}`;
 }
 
 /** Reduces a user's text to characters that are safe in a file name on every system. */

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { CheckoutQuote } from '@/domain/checkoutQuote';
 import { calculateDurationMinutes } from '@/domain/fee';
-import { formatAmount, formatDuration } from '@/domain/format';
+import { formatAmount, formatDuration, joinPhrases } from '@/domain/format';
 import { type CompletedSession, PAYMENT_PHRASES, type PaymentMethod } from '@/domain/session';
 import { selectCurrency } from '@/store/accountSlice';
 import { gateApi } from '@/store/gateApi';
@@ -27,7 +27,7 @@ function buildPaidToast(session: CompletedSession, currency: string): ToastConte
   return {
     tone: 'success',
     title: fee === 0 ? 'Free exit' : `Paid ${formatAmount(fee, currency)} ${PAYMENT_PHRASES[paymentMethod]}`,
-    message: `${plate} · ${formatDuration(calculateDurationMinutes(entryAt, exitAt))}`,
+    message: joinPhrases(plate, formatDuration(calculateDurationMinutes(entryAt, exitAt))),
     link: { label: 'Receipt', href: `/receipt/${session.id}` },
   };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/feedback/Badge';
 import { FeeText } from '@/components/text/FeeText';
 import { buildCheckoutQuote } from '@/domain/checkoutQuote';
-import { formatDuration, formatShortDateTime } from '@/domain/format';
+import { formatDuration, formatShortDateTime, joinPhrases } from '@/domain/format';
 import { type ActiveSession, isOvernight } from '@/domain/session';
 import type { SiteTariffs } from '@/domain/tariff';
 import { SessionRow } from './SessionRow';
@@ -22,7 +22,7 @@ export function ActiveSessionRow({ tariffs, now, ...rowProps }: ActiveSessionRow
   return (
     <SessionRow
       {...rowProps}
-      subtitle={`In ${formatShortDateTime(session.entryAt, now)} · ${formatDuration(durationMinutes)}`}
+      subtitle={joinPhrases(`In ${formatShortDateTime(session.entryAt, now)}`, formatDuration(durationMinutes))}
       amount={<FeeText fee={fee.total} />}
       annotation={isOvernight(session.entryAt, now) && <Badge tone="warning" label="Overnight" />}
     />

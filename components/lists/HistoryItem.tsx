@@ -6,7 +6,14 @@ import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
 import { formatDayTitle } from '@/domain/dateRange';
 import { calculateDurationMinutes } from '@/domain/fee';
-import { formatAmount, formatCount, formatDuration, formatShortDateTime, formatTime } from '@/domain/format';
+import {
+  formatAmount,
+  formatCount,
+  formatDuration,
+  formatShortDateTime,
+  formatTime,
+  joinPhrases,
+} from '@/domain/format';
 import type { HistoryRow } from '@/domain/history';
 import type { FinishedSession } from '@/domain/session';
 import { selectCurrency, selectSites } from '@/store/accountSlice';
@@ -21,9 +28,9 @@ interface HistoryItemProps extends HistoryRow {
 }
 
 function formatStay({ status, entryAt, exitAt, voidReason }: FinishedSession): string {
-  if (status === 'voided') return `${formatTime(exitAt)} · ${voidReason}`;
+  if (status === 'voided') return joinPhrases(formatTime(exitAt), voidReason);
   const duration = formatDuration(calculateDurationMinutes(entryAt, exitAt));
-  return `${formatShortDateTime(entryAt, new Date(exitAt))} – ${formatTime(exitAt)} · ${duration}`;
+  return joinPhrases(`${formatShortDateTime(entryAt, new Date(exitAt))} – ${formatTime(exitAt)}`, duration);
 }
 
 export function HistoryItem({

@@ -11,7 +11,7 @@ import { SPACING } from '@/constants/layout';
 import type { Option } from '@/constants/options';
 import { getChartScale } from '@/domain/chartBuckets';
 import { formatDateRange, formatDayTitle } from '@/domain/dateRange';
-import { formatAmount, formatCount, formatNumber } from '@/domain/format';
+import { formatAmount, formatCount, formatNumber, joinPhrases, preventWrapping } from '@/domain/format';
 import type { Report } from '@/domain/report';
 import { selectCurrency } from '@/store/accountSlice';
 import { useAppSelector } from '@/store/hooks';
@@ -50,7 +50,10 @@ function listRows(
   }
   return report[grouping].map(({ name, exitCount, freeExitCount, income, cashIncome }) => {
     const exits = formatCount(exitCount, 'exit');
-    const payments = `Cash ${formatAmount(cashIncome, currency)} · Other ${formatAmount(income - cashIncome, currency)}`;
+    const payments = joinPhrases(
+      preventWrapping(`Cash ${formatAmount(cashIncome, currency)}`),
+      preventWrapping(`Other ${formatAmount(income - cashIncome, currency)}`),
+    );
     return {
       title: name,
       income,
@@ -75,10 +78,9 @@ export function ReportList(props: ReportListProps): ReactElement {
             <FittedText size="figure" font="bold">
               {formatAmount(totals.income, currency)}
             </FittedText>
-            <AppText
-              size="label"
-              color="textMuted"
-            >{`${formatTraffic(totals)} · ${formatNumber(totals.voidCount)} voided`}</AppText>
+            <AppText size="label" color="textMuted">
+              {joinPhrases(formatTraffic(totals), formatCount(totals.voidCount, 'voided', 'voided'))}
+            </AppText>
           </View>
           <TotalsChartCard title={`By ${getChartScale(byDay.length).unit}`} days={byDay} />
           <SegmentedControl

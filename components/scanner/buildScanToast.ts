@@ -1,11 +1,11 @@
 import { getErrorCodeText } from '@/constants/errorMessages';
-import { formatAmount, formatShortDateTime } from '@/domain/format';
+import { formatAmount, formatShortDateTime, joinPhrases, preventWrapping } from '@/domain/format';
 import type { ParkingSession } from '@/domain/session';
 import type { ScanResult } from '@/services/exit';
 import type { ToastContent } from '@/store/toastSlice';
 
 function buildSessionSummary(session: ParkingSession, outcome: string): Pick<ToastContent, 'message' | 'link'> {
-  return { message: `${session.plate} · ${outcome}`, link: { label: 'View', href: `/receipt/${session.id}` } };
+  return { message: joinPhrases(session.plate, outcome), link: { label: 'View', href: `/receipt/${session.id}` } };
 }
 
 /** The on-screen result of a scan that does not open Checkout. */
@@ -24,7 +24,7 @@ export function buildScanToast(
         tone: 'error',
         title: `Already exited at ${formatShortDateTime(result.exitAt, now)}`,
         ...(result.session &&
-          buildSessionSummary(result.session, `paid ${formatAmount(result.session.fee, currency)}`)),
+          buildSessionSummary(result.session, preventWrapping(`paid ${formatAmount(result.session.fee, currency)}`))),
       };
     case 'voided':
       return {
@@ -38,7 +38,7 @@ export function buildScanToast(
         title: `Parked at ${result.siteName}`,
         message: 'This ticket must exit there.',
         ...(result.session && {
-          message: `${result.session.plate} · entered at ${formatShortDateTime(result.session.entryAt, now)}`,
+          message: joinPhrases(result.session.plate, `since ${formatShortDateTime(result.session.entryAt, now)}`),
           link: { label: 'Switch', href: `/checkout/${result.session.id}`, siteId: result.session.siteId },
         }),
       };
