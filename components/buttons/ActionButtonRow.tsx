@@ -25,7 +25,7 @@ export function ActionButtonRow({ actions }: { actions: ButtonAction[] }): React
           isLoading={pendingInput?.label === action.label}
           isDisabled={isPending}
           onPress={() => run(action)}
-          style={styles.button}
+          style={[styles.button, actions.length === 2 && styles.halfButton]}
         />
       ))}
     </View>
@@ -35,4 +35,5 @@ export function ActionButtonRow({ actions }: { actions: ButtonAction[] }): React
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
   button: { flexGrow: 1 },
+  halfButton: { minWidth: '48%' },
 });

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: SIZES.touchTarget,
     paddingHorizontal: 10,
+    paddingVertical: 4,
     borderRadius: RADIUS.pill,
   },
   label: { flexShrink: 1 },

@@ -2,8 +2,9 @@ import { type ReactElement, type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 import { VEHICLE_GRADIENTS } from '@/constants/colors';
-import { RADIUS } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/layout';
 import type { VehicleType } from '@/domain/vehicle';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 export const GRADIENT_CARD_PADDING = 20;
 
@@ -14,6 +15,7 @@ interface GradientCardProps {
 }
 
 export function GradientCard({ vehicleType, hasDecoration = true, children }: GradientCardProps): ReactElement {
+  const isCompact = useIsCompact();
   const gradientId = useId();
   const [startColor, endColor] = VEHICLE_GRADIENTS[vehicleType];
   return (
@@ -42,7 +44,7 @@ export function GradientCard({ vehicleType, hasDecoration = true, children }: Gr
           </G>
         </Svg>
       )}
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, isCompact && styles.compactContent]}>{children}</View>
     </View>
   );
 }
@@ -51,4 +53,5 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.gradientCard, overflow: 'hidden' },
   decoration: { position: 'absolute', top: 0, right: 0 },
   content: { paddingHorizontal: GRADIENT_CARD_PADDING, paddingVertical: 17 },
+  compactContent: { paddingVertical: SPACING.gap },
 });

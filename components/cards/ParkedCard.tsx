@@ -14,6 +14,8 @@ import { isAtCapacity, type Site } from '@/domain/site';
 import { sumVehicleCounts, VEHICLE_LABELS, VEHICLE_TYPES, type VehicleType } from '@/domain/vehicle';
 import { GradientCard } from './GradientCard';
 
+const TYPE_LABELS = VEHICLE_TYPES.map((vehicleType) => VEHICLE_LABELS[vehicleType].plural);
+
 interface OccupancyProps {
   vehicleType: VehicleType;
   activeCount: number;
@@ -26,7 +28,7 @@ function Occupancy({ vehicleType, activeCount, capacity }: OccupancyProps): Reac
     <View style={layoutStyles.fill}>
       <Row gap={6}>
         <AppIcon name={VEHICLE_ICONS[vehicleType]} size={20} color="white" />
-        <FittedText size="label" color="white" style={layoutStyles.fill}>
+        <FittedText groupTexts={TYPE_LABELS} size="label" color="white" style={layoutStyles.fill}>
           {VEHICLE_LABELS[vehicleType].plural}
         </FittedText>
       </Row>

@@ -13,7 +13,7 @@ const NOTCH_SIZE = 24;
 export function Perforation(): ReactElement {
   const notchStyle = [styles.notch, { backgroundColor: useColors().background }];
   return (
-    <Row aria-hidden gap={6} style={[styles.row, { marginVertical: useIsCompact() ? 0 : 6 }]}>
+    <Row aria-hidden gap={6} style={[styles.row, { marginVertical: useIsCompact() ? -2 : 6 }]}>
       <View style={notchStyle} />
       <View style={layoutStyles.fill}>
         <Svg width="100%" height={2}>

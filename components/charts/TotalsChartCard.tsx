@@ -10,8 +10,9 @@ import { SPACING } from '@/constants/layout';
 import type { Option } from '@/constants/options';
 import { buildChartBuckets, type ChartBucket } from '@/domain/chartBuckets';
 import type { DayTotals } from '@/domain/days';
-import { formatAmount, formatCount } from '@/domain/format';
+import { formatAmount, formatCount, joinPhrases } from '@/domain/format';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { selectCurrency } from '@/store/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 import { SelectableBarChart } from './SelectableBarChart';
@@ -22,21 +23,23 @@ const METRIC_OPTIONS: Option<Metric>[] = [
   { value: 'income', label: 'Income' },
   { value: 'entryCount', label: 'Entries' },
 ];
+const ALL_METRICS = METRIC_OPTIONS.map(({ value }) => value);
 
 export function TotalsChartCard({ title, days }: { title: string; days: DayTotals[] }): ReactElement {
   const currency = useAppSelector(selectCurrency);
+  const isCompact = useIsCompact();
   const buckets = buildChartBuckets(days, useCurrentMinute());
   const [metric, setMetric] = useState<Metric>('income');
   const [selectedTitle, setSelectedTitle] = useState<string>();
   const selectedBucket = buckets.find((bucket) => bucket.title === selectedTitle) ?? buckets.at(-1);
   const hasTraffic = days.some((day) => day.entryCount > 0 || day.exitCount > 0);
 
-  function formatBucket(bucket: ChartBucket): string {
-    return [
-      bucket.title,
-      formatAmount(bucket.income, currency),
-      formatCount(bucket.entryCount, 'entry', 'entries'),
-    ].join(' · ');
+  function formatBucket(bucket: ChartBucket, metrics: Metric[]): string {
+    const figures = {
+      income: formatAmount(bucket.income, currency),
+      entryCount: formatCount(bucket.entryCount, 'entry', 'entries'),
+    };
+    return joinPhrases(bucket.title, ...metrics.map((name) => figures[name]));
   }
 
   return (
@@ -49,14 +52,16 @@ export function TotalsChartCard({ title, days }: { title: string; days: DayTotal
           <SegmentedControl isSmall label="Chart figure" options={METRIC_OPTIONS} value={metric} onChange={setMetric} />
         </Row>
         <FittedText size="label" color="textMuted">
-          {hasTraffic && selectedBucket ? formatBucket(selectedBucket) : 'Nothing recorded yet'}
+          {hasTraffic && selectedBucket
+            ? formatBucket(selectedBucket, isCompact ? [metric] : ALL_METRICS)
+            : 'Nothing recorded yet'}
         </FittedText>
         <SelectableBarChart
-          height={hasTraffic ? 92 : 48}
+          height={hasTraffic && !isCompact ? 92 : 56}
           bars={buckets.map((bucket) => ({
             value: bucket[metric],
             axisLabel: bucket.axisLabel,
-            accessibleLabel: formatBucket(bucket),
+            accessibleLabel: formatBucket(bucket, ALL_METRICS),
             isSelected: bucket === selectedBucket,
             onPress: () => setSelectedTitle(bucket.title),
           }))}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { AppIcon } from '@/components/icons/AppIcon';
-import { layoutStyles } from '@/components/layout/layoutStyles';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/text/AppText';
 import { PlateText } from '@/components/text/PlateText';
@@ -16,7 +15,7 @@ export function LastEntry({ session, now }: { session: ParkingSession; now: Date
   return (
     <Row gap={8} style={styles.row}>
       <AppIcon name="check-circle-outline" size={20} color="textMuted" />
-      <AppText aria-live="polite" size="label" color="textMuted" style={layoutStyles.fill}>
+      <AppText aria-live="polite" size="label" color="textMuted" style={styles.text}>
         {'Last entry '}
         <PlateText plate={session.plate} size="label" />
         {` at ${formatShortDateTime(session.entryAt, now)}`}
@@ -31,4 +30,5 @@ export function LastEntry({ session, now }: { session: ParkingSession; now: Date
 
 const styles = StyleSheet.create({
   row: { marginTop: -8, paddingHorizontal: 4 },
+  text: { flex: 1, paddingVertical: 4 },
 });

@@ -6,8 +6,9 @@ import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/text/AppText';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { RADIUS } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 const TONE_ICONS: Partial<Record<Tone, IconName>> = {
   success: 'check-circle-outline',
@@ -25,8 +26,12 @@ export interface NoticeProps {
 
 export function Notice({ tone, title, message, icon, action }: NoticeProps): ReactElement {
   const colors = useColors();
+  const isCompact = useIsCompact();
   return (
-    <Row style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}>
+    <Row
+      gap={isCompact ? SPACING.small : SPACING.gap}
+      style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}
+    >
       <AppIcon name={icon ?? TONE_ICONS[tone] ?? 'information-outline'} color={tone} />
       <View accessible role="alert" aria-live="polite" style={styles.texts}>
         <AppText font="medium" color={tone} style={styles.title}>

@@ -22,12 +22,14 @@ interface ScreenProps {
 
 /** The frame of every screen: safe areas, scrolling, keyboard avoidance and the toast. */
 export function Screen({ children, header, footer, isTab, hasList, hasInlineToast }: ScreenProps): ReactElement {
-  const { background: backgroundColor } = useColors();
+  const { background: backgroundColor, outline: borderColor } = useColors();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
   const [footerHeight, setFooterHeight] = useState(0);
   // The distance from the footer to the bottom of the window, which the keyboard covers first.
   const footerOffset = insets.bottom + (isTab ? SIZES.tabBar : 0);
+  // A list, and most content on a short phone, scrolls under the footer.
+  const hasFooterDivider = !isTab && (hasList || isCompact);
 
   return (
     <View
@@ -48,7 +50,7 @@ export function Screen({ children, header, footer, isTab, hasList, hasInlineToas
       {footer && (
         <KeyboardStickyView offset={{ opened: footerOffset }}>
           <View
-            style={[styles.footer, { backgroundColor }]}
+            style={[styles.footer, hasFooterDivider && styles.dividedFooter, { backgroundColor, borderColor }]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
             {footer}
@@ -58,7 +60,10 @@ export function Screen({ children, header, footer, isTab, hasList, hasInlineToas
       {!hasInlineToast && (
         <KeyboardStickyView
           offset={{ opened: footerOffset }}
-          style={[styles.toast, { bottom: (footer ? footerHeight : SPACING.gap) + (isTab ? 0 : insets.bottom) }]}
+          style={[
+            styles.toast,
+            { bottom: (footer ? footerHeight + SPACING.small : SPACING.gap) + (isTab ? 0 : insets.bottom) },
+          ]}
         >
           <Toast />
         </KeyboardStickyView>
@@ -72,6 +77,12 @@ const styles = StyleSheet.create({
   compactHeader: { minHeight: 62 },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.page },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.gap },
-  footer: { gap: 4, paddingHorizontal: SPACING.page, paddingTop: SPACING.small, paddingBottom: SPACING.gap },
+  footer: {
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.page,
+    paddingTop: SPACING.small,
+    paddingBottom: SPACING.gap,
+  },
+  dividedFooter: { borderTopWidth: 1 },
   toast: { position: 'absolute', left: SPACING.page, right: SPACING.page },
 });

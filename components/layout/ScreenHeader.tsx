@@ -4,6 +4,7 @@ import { RoundButton } from '@/components/buttons/RoundButton';
 import { AppText } from '@/components/text/AppText';
 import { FittedText } from '@/components/text/FittedText';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { Row } from './Row';
 
 interface ScreenHeaderProps {
@@ -15,11 +16,12 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, hasBackButton = true, trailing }: ScreenHeaderProps): ReactElement {
   const goBack = useGoBack();
+  const isCompact = useIsCompact();
   return (
     <Row>
       {hasBackButton && <RoundButton icon="chevron-left" label="Back" onPress={goBack} />}
       <View style={styles.titles}>
-        <FittedText role="heading" size="title" font="bold">
+        <FittedText role="heading" size={isCompact ? 'heading' : 'title'} font="bold">
           {title}
         </FittedText>
         {subtitle !== undefined && (
@@ -35,5 +37,5 @@ export function ScreenHeader({ title, subtitle, hasBackButton = true, trailing }
 
 const styles = StyleSheet.create({
   titles: { flex: 1 },
-  subtitle: { marginTop: -2, marginBottom: -3 },
+  subtitle: { marginTop: -2 },
 });

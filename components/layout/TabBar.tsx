@@ -15,6 +15,7 @@ const TABS: { routeName: string; label: string; icon: IconName }[] = [
   { routeName: 'history', label: 'History', icon: 'history' },
   { routeName: 'settings', label: 'Settings', icon: 'cog-outline' },
 ];
+const TAB_LABELS = TABS.map(({ label }) => label);
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
@@ -41,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <View style={[styles.indicator, { backgroundColor: isSelected ? colors.primaryContainer : 'transparent' }]}>
               <AppIcon name={icon} color={color} />
             </View>
-            <FittedText size="caption" font="medium" color={color} align="center">
+            <FittedText size="caption" font="medium" color={color} align="center" groupTexts={TAB_LABELS}>
               {label}
             </FittedText>
           </Touchable>

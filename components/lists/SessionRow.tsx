@@ -12,6 +12,7 @@ import { VEHICLE_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 import type { ParkingSession } from '@/domain/session';
 import { VEHICLE_LABELS } from '@/domain/vehicle';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 interface SessionRowProps {
   session: ParkingSession;
@@ -36,6 +37,8 @@ export function SessionRow({
   onPress,
 }: SessionRowProps): ReactElement {
   const { vehicleType } = session;
+  // On a small phone the subtitle needs the width under the amount.
+  const isAmountCentered = !useIsCompact() && !annotation;
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'checkbox'}
@@ -52,17 +55,18 @@ export function SessionRow({
         </View>
       )}
       <View style={layoutStyles.fill}>
-        <Row gap={0} style={[layoutStyles.spread, styles.plateLine]}>
+        <Row gap={0} style={[layoutStyles.spread, styles.line]}>
           <PlateText plate={session.plate} searchText={searchText} />
-          {amount}
+          {!isAmountCentered && amount}
         </Row>
-        <Row gap={SPACING.small}>
-          <AppText size="label" color="textMuted" numberOfLines={3} style={layoutStyles.fill}>
+        <Row gap={0} style={[layoutStyles.spread, styles.line]}>
+          <AppText size="label" color="textMuted" numberOfLines={4} style={styles.subtitle}>
             {subtitle}
           </AppText>
           {annotation}
         </Row>
       </View>
+      {isAmountCentered && amount}
     </Touchable>
   );
 }
@@ -76,5 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   checkbox: { padding: SPACING.small },
-  plateLine: { columnGap: SPACING.small },
+  line: { columnGap: SPACING.small },
+  // An annotation wider than the rest of the line wraps under the subtitle.
+  subtitle: { flexGrow: 1, flexBasis: '65%' },
 });

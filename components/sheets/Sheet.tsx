@@ -53,7 +53,10 @@ export function Sheet({ title, onClose, isLocked, children }: SheetProps): React
           keyboardBlurBehavior="restore"
           onClose={onClose}
           backdropComponent={isLocked ? LockedBackdrop : ClosingBackdrop}
-          backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
+          backgroundStyle={[
+            styles.background,
+            { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.outline}` },
+          ]}
           handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textMuted }]}
         >
           <BottomSheetScrollView

@@ -9,14 +9,23 @@ const GLYPH_WIDTH_EM = 0.55;
 
 interface FittedTextProps extends Omit<AppTextProps, 'style'> {
   children: string;
+  /** The texts of containers of the same width, which all take the font size of the longest. */
+  groupTexts?: string[];
   style?: StyleProp<ViewStyle>;
 }
 
 /** One line that shrinks to its container's width and keeps its height, so that a long figure is never cut. */
-export function FittedText({ children, size = 'body', style, ...textProps }: FittedTextProps): ReactElement {
+export function FittedText({
+  children,
+  groupTexts = [children],
+  size = 'body',
+  style,
+  ...textProps
+}: FittedTextProps): ReactElement {
   const { width, onLayout } = useLayoutWidth();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const fittingFontSize = width / (children.length * GLYPH_WIDTH_EM * fontScale);
+  const characterCount = Math.max(...groupTexts.map((text) => text.length));
+  const fittingFontSize = width / (characterCount * GLYPH_WIDTH_EM * fontScale);
   const fontSize = Math.min(TEXT_SIZES[size].fontSize, fittingFontSize || Infinity);
   return (
     <View style={[styles.container, style]} onLayout={onLayout}>

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/cards/Card';
 import { ParkedCard } from '@/components/cards/ParkedCard';
-import { StatCard } from '@/components/cards/StatCard';
+import { StatCardRow } from '@/components/cards/StatCardRow';
 import { TotalsChartCard } from '@/components/charts/TotalsChartCard';
 import { Notice } from '@/components/feedback/Notice';
 import { QueryContent } from '@/components/feedback/QueryContent';
-import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { LinkRow } from '@/components/lists/LinkRow';
@@ -47,14 +46,18 @@ export default function DashboardScreen(): ReactElement {
               {!hasSessions && (
                 <PillButton icon="plus" label="Record first entry" onPress={() => router.navigate('/entry')} />
               )}
-              <Row>
-                <StatCard label="Entries today" value={formatNumber(entryCount)} />
-                <StatCard label="Exits today" value={formatNumber(exitCount)} />
-              </Row>
-              <Row>
-                <StatCard label="Income today" value={formatAmount(income, currency)} />
-                <StatCard label="This month" value={formatAmount(monthIncome, currency)} />
-              </Row>
+              <StatCardRow
+                fields={[
+                  { label: 'Entries today', value: formatNumber(entryCount) },
+                  { label: 'Exits today', value: formatNumber(exitCount) },
+                ]}
+              />
+              <StatCardRow
+                fields={[
+                  { label: 'Income today', value: formatAmount(income, currency) },
+                  { label: 'This month', value: formatAmount(monthIncome, currency) },
+                ]}
+              />
               <TotalsChartCard title="Last 7 days" days={days} />
               <Card>
                 <LinkRow href="/reports" icon="file-chart-outline" title="Reports" value="CSV, PDF" />
