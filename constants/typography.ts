@@ -16,4 +16,7 @@ export const TEXT_SIZES = {
   caption: { fontSize: 12, lineHeight: 16, letterSpacing: 0 },
 } satisfies Record<string, TextStyle>;
 
+/** Has no lineHeight, which moves the text of an iOS input off its centre. */
+export const INPUT_TEXT_STYLE: TextStyle = { fontFamily: FONT_FAMILIES.regular, fontSize: TEXT_SIZES.body.fontSize };
+
 export const MAX_FONT_SCALE = 1.5;

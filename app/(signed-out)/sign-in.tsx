@@ -40,7 +40,7 @@ export default function SignInScreen(): ReactElement {
         <AppText color="textMuted">Sign in to start your shift</AppText>
       </View>
       <Card>
-        <TextField label="Username" {...form.getFieldProps('username')} />
+        <TextField autoFocus label="Username" {...form.getFieldProps('username')} />
         <TextField isPassword label="Password" {...form.getFieldProps('password')} onSubmit={form.submit} />
       </Card>
       {isLocked ? (

@@ -1,16 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Card } from '@/components/cards/Card';
-import { AppIcon } from '@/components/icons/AppIcon';
-import { OptionTile } from '@/components/inputs/OptionTile';
+import { SiteTypePicker } from '@/components/inputs/SiteTypePicker';
 import { TextField } from '@/components/inputs/TextField';
-import { Row } from '@/components/layout/Row';
 import { SwitchRow } from '@/components/lists/SwitchRow';
-import { FittedText } from '@/components/text/FittedText';
 import { SectionLabel } from '@/components/text/SectionLabel';
-import { SITE_ICONS } from '@/constants/icons';
-import { SPACING } from '@/constants/layout';
-import { SITE_TYPE_LABELS, SITE_TYPES } from '@/domain/site';
 import type { SiteFormValues } from '@/domain/siteForm';
 import type { Form } from '@/hooks/useForm';
 import { FieldPair } from './FieldPair';
@@ -28,26 +21,7 @@ export function SiteFields({ form, children }: SiteFieldsProps): ReactElement {
       <Card>
         <TextField label="Site name" autoCapitalize="words" {...form.getFieldProps('name')} />
       </Card>
-      <Row role="radiogroup" aria-label="Site type" gap={SPACING.small}>
-        {SITE_TYPES.map((siteType) => {
-          const isSelected = siteType === form.values.siteType;
-          const color = isSelected ? 'primary' : 'text';
-          return (
-            <OptionTile
-              key={siteType}
-              label={SITE_TYPE_LABELS[siteType]}
-              isSelected={isSelected}
-              onPress={() => form.setValue('siteType', siteType)}
-              style={styles.tile}
-            >
-              <AppIcon name={SITE_ICONS[siteType]} color={color} />
-              <FittedText size="label" font="medium" color={color} align="center">
-                {SITE_TYPE_LABELS[siteType]}
-              </FittedText>
-            </OptionTile>
-          );
-        })}
-      </Row>
+      <SiteTypePicker value={form.values.siteType} onChange={(siteType) => form.setValue('siteType', siteType)} />
       {children}
       <SectionLabel>Spaces (optional)</SectionLabel>
       <Card>
@@ -72,7 +46,3 @@ export function SiteFields({ form, children }: SiteFieldsProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { alignItems: 'center', gap: 4, paddingVertical: SPACING.gap },
-});

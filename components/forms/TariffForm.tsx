@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/cards/Card';
-import { CardFields } from '@/components/cards/CardFields';
-import { GradientCard } from '@/components/cards/GradientCard';
+import { TariffPreviewCard } from '@/components/cards/TariffPreviewCard';
 import { Notice } from '@/components/feedback/Notice';
 import { SegmentedControl } from '@/components/inputs/SegmentedControl';
-import { TextField } from '@/components/inputs/TextField';
+import { TextField, type TextFieldProps } from '@/components/inputs/TextField';
 import { SectionLabel } from '@/components/text/SectionLabel';
 import type { Option } from '@/constants/options';
-import { calculateFee } from '@/domain/fee';
-import { formatAmount, formatCount, formatDuration, getCurrencySymbol } from '@/domain/format';
+import { formatCount, getCurrencySymbol } from '@/domain/format';
 import type { Site } from '@/domain/site';
 import type { Tariff } from '@/domain/tariff';
 import { applyTariffForm, tariffFormSchema, type TariffFormValues, toTariffFormValues } from '@/domain/tariffForm';
@@ -20,7 +18,7 @@ import { sitesApi } from '@/store/sitesApi';
 import { FieldPair } from './FieldPair';
 import { FormScreen } from './FormScreen';
 
-const PREVIEW_MINUTES = [30, 120, 300];
+const MINUTES_PROPS = { suffix: 'min' };
 const MODE_OPTIONS: Option<Tariff['mode']>[] = [
   { value: 'flat', label: 'Flat' },
   { value: 'progressive', label: 'Progressive' },
@@ -35,7 +33,7 @@ interface TariffFormProps {
 export function TariffForm({ site, tariff, activeCount }: TariffFormProps): ReactElement {
   const { vehicleType } = tariff;
   const currency = useAppSelector(selectCurrency);
-  const symbol = getCurrencySymbol(currency);
+  const amountProps = { prefix: getCurrencySymbol(currency) };
   const [updateTariff] = sitesApi.useUpdateTariffMutation();
   const form = useEditForm({
     schema: tariffFormSchema,
@@ -45,9 +43,9 @@ export function TariffForm({ site, tariff, activeCount }: TariffFormProps): Reac
   });
   const previewTariff = tariffFormSchema.isValidSync(form.values) ? applyTariffForm(tariff, form.values) : null;
 
-  function renderField(field: keyof TariffFormValues, label: string, prefix?: string): ReactElement {
+  function renderField(field: keyof TariffFormValues, label: string, unitProps: Partial<TextFieldProps>): ReactElement {
     return (
-      <TextField selectTextOnFocus inputMode="numeric" label={label} prefix={prefix} {...form.getFieldProps(field)} />
+      <TextField selectTextOnFocus inputMode="numeric" label={label} {...unitProps} {...form.getFieldProps(field)} />
     );
   }
 
@@ -67,36 +65,29 @@ export function TariffForm({ site, tariff, activeCount }: TariffFormProps): Reac
       {form.values.mode === 'progressive' && (
         <Card>
           <FieldPair>
-            {renderField('firstMinutes', 'First period (min)')}
-            {renderField('firstAmount', 'First amount', symbol)}
+            {renderField('firstMinutes', 'First period', MINUTES_PROPS)}
+            {renderField('firstAmount', 'First amount', amountProps)}
           </FieldPair>
           <FieldPair>
-            {renderField('nextMinutes', 'Next periods (min)')}
-            {renderField('nextAmount', 'Amount for each', symbol)}
+            {renderField('nextMinutes', 'Each next period', MINUTES_PROPS)}
+            {renderField('nextAmount', 'Amount for each', amountProps)}
           </FieldPair>
         </Card>
       )}
       <Card>
         {form.values.mode === 'flat'
-          ? renderField('flatAmount', 'Amount', symbol)
-          : renderField('dailyCap', 'Daily cap (optional)', symbol)}
-        {renderField('graceMinutes', 'Free grace period (min)')}
+          ? renderField('flatAmount', 'Amount', amountProps)
+          : renderField('dailyCap', 'Daily cap (optional)', { ...amountProps, placeholder: 'None' })}
+        {renderField('graceMinutes', 'Free grace period', MINUTES_PROPS)}
       </Card>
       <SectionLabel>Preview</SectionLabel>
-      <GradientCard vehicleType={vehicleType} hasDecoration={false}>
-        <CardFields
-          fields={PREVIEW_MINUTES.map((minutes) => ({
-            label: formatDuration(minutes),
-            value: previewTariff ? formatAmount(calculateFee(previewTariff, minutes).total, currency) : '–',
-          }))}
-        />
-      </GradientCard>
+      <TariffPreviewCard vehicleType={vehicleType} rules={previewTariff} />
       <Notice
         tone="neutral"
         title="Applies from the next checkout"
         message={
           activeCount > 0
-            ? `That includes the ${formatCount(activeCount, vehicleType)} parked here now.`
+            ? `That includes ${formatCount(activeCount, vehicleType)} parked here now.`
             : 'Earlier receipts do not change.'
         }
       />

@@ -3,7 +3,7 @@ import { type ComponentType, createContext, type ReactElement, type Ref, useCont
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import type { AppTheme } from '@/constants/themes';
-import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_SIZES } from '@/constants/typography';
+import { INPUT_TEXT_STYLE, MAX_FONT_SCALE } from '@/constants/typography';
 
 export type BaseTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -30,5 +30,5 @@ export function BaseTextInput({ style, ...inputProps }: BaseTextInputProps): Rea
 }
 
 const styles = StyleSheet.create({
-  input: { minWidth: 0, padding: 0, fontFamily: FONT_FAMILIES.regular, fontSize: TEXT_SIZES.body.fontSize },
+  input: { ...INPUT_TEXT_STYLE, minWidth: 0, padding: 0 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppIcon } from '@/components/icons/AppIcon';
 import { Row } from '@/components/layout/Row';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { FONT_FAMILIES } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
 import { BaseTextInput } from './BaseTextInput';
 import { FieldButton } from './FieldButton';
@@ -29,7 +30,7 @@ export function SearchField({ value, onChangeText, onSubmit }: SearchFieldProps)
         value={value}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
-        style={styles.input}
+        style={[styles.input, value !== '' && styles.filledInput]}
       />
       {value !== '' && <FieldButton icon="close" label="Clear search" onPress={() => onChangeText('')} />}
     </Row>
@@ -38,5 +39,6 @@ export function SearchField({ value, onChangeText, onSubmit }: SearchFieldProps)
 
 const styles = StyleSheet.create({
   field: { paddingLeft: SPACING.page, paddingRight: 2, borderWidth: 1, borderRadius: RADIUS.pill },
-  input: { flex: 1, height: 50 },
+  input: { flex: 1, minHeight: 50 },
+  filledInput: { fontFamily: FONT_FAMILIES.bold },
 });

@@ -6,12 +6,14 @@ import { AppText } from '@/components/text/AppText';
 import { FieldError } from '@/components/text/FieldError';
 import { SPACING } from '@/constants/layout';
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
+import { AFFIX_GAP, FieldAffix, FieldSuffix } from './FieldAffix';
 import { FieldButton } from './FieldButton';
 
 export interface TextFieldProps extends Omit<BaseTextInputProps, 'ref' | 'onBlur'> {
   label: string;
   error?: string;
   prefix?: string;
+  suffix?: string;
   isPassword?: boolean;
   onBlur?(): void;
   /** Set on a form's last field. The return key of any other field moves to the next one. */
@@ -23,6 +25,8 @@ export function TextField({
   label,
   error,
   prefix,
+  suffix,
+  placeholder,
   isPassword,
   onBlur,
   onSubmit,
@@ -31,7 +35,9 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const labelColor = isFocused ? 'primary' : 'textMuted';
+  const labelColor = isFocused ? 'text' : 'textMuted';
+  const { value } = inputProps;
+  const showsPlaceholder = placeholder !== undefined && !value && !error;
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -41,14 +47,20 @@ export function TextField({
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()} style={styles.field}>
       <View style={styles.content}>
-        <AppText aria-hidden size="caption" color={error ? 'error' : labelColor}>
+        <AppText
+          aria-hidden
+          size="caption"
+          font={isFocused ? 'medium' : 'regular'}
+          color={error ? 'error' : labelColor}
+        >
           {label}
         </AppText>
-        <Row gap={4}>
-          {prefix !== undefined && <AppText aria-hidden>{prefix}</AppText>}
+        <Row gap={AFFIX_GAP}>
+          {prefix !== undefined && !showsPlaceholder && <FieldAffix text={prefix} />}
           <BaseTextInput
             ref={inputRef}
-            aria-label={label}
+            aria-label={suffix === undefined ? label : `${label} (${suffix})`}
+            placeholder={showsPlaceholder ? placeholder : undefined}
             autoCapitalize="none"
             secureTextEntry={isPassword && !isRevealed}
             returnKeyType={onSubmit ? 'done' : 'next'}
@@ -59,6 +71,7 @@ export function TextField({
             {...inputProps}
             style={styles.input}
           />
+          {suffix !== undefined && value ? <FieldSuffix value={value} text={suffix} /> : null}
         </Row>
         <FieldError error={error} />
       </View>

@@ -16,10 +16,18 @@ export function SwitchRow(rowProps: ListRowProps): ReactElement {
           style={[
             styles.track,
             isChecked && styles.checkedTrack,
-            { backgroundColor: isChecked ? colors.primary : colors.textMuted },
+            isChecked
+              ? { backgroundColor: colors.primary, borderColor: colors.primary }
+              : { backgroundColor: colors.surfaceVariant, borderColor: colors.textMuted },
           ]}
         >
-          <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
+          <View
+            style={[
+              styles.thumb,
+              !isChecked && styles.uncheckedThumb,
+              { backgroundColor: isChecked ? colors.surface : colors.textMuted },
+            ]}
+          />
         </View>
       }
     />
@@ -27,7 +35,8 @@ export function SwitchRow(rowProps: ListRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  track: { width: 48, padding: 3, borderRadius: 14 },
+  track: { width: 48, padding: 1, borderWidth: 2, borderRadius: 14 },
   checkedTrack: { alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: 11 },
+  uncheckedThumb: { transform: [{ scale: 0.7 }] },
 });

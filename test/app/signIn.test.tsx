@@ -53,6 +53,7 @@ it('explains each Setup limit at its field', async () => {
     'Use 3 to 20 characters',
     'Use at least 8 characters',
     'The passwords do not match',
+    'Check the marked fields.',
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }

@@ -25,6 +25,19 @@ it('explains a refused amount at its field, and keeps the text', async () => {
   expect(screen.getByLabelText('First amount')).toHaveDisplayValue('2.5');
 });
 
+it('replaces the currency prefix of an empty daily cap with "None"', async () => {
+  await fillFields({ 'Daily cap (optional)': '' });
+
+  expect(screen.getByPlaceholderText('None')).toBeOnTheScreen();
+  expect(screen.getAllByText('Rp', { includeHiddenElements: true })).toHaveLength(2);
+});
+
+it('shows the "min" suffix only after a typed period', async () => {
+  await fillFields({ 'First period (min)': '' });
+
+  expect(screen.getAllByText('min', { includeHiddenElements: true })).toHaveLength(2);
+});
+
 it('shows a removed daily cap in the list after saving', async () => {
   await fillFields({ 'Daily cap (optional)': '' });
 

@@ -23,7 +23,12 @@ function EditSiteForm({ usage }: { usage: SiteUsage }): ReactElement {
   });
 
   return (
-    <FormScreen form={form} title={TITLE} submitLabel="Save site">
+    <FormScreen
+      form={form}
+      title={TITLE}
+      subtitle={usage.site.isArchived ? 'Archived' : undefined}
+      submitLabel="Save site"
+    >
       <SiteFields form={form}>
         <HelpText>The type sets the icon. Changing it keeps the tariffs.</HelpText>
       </SiteFields>
