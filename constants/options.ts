@@ -4,6 +4,8 @@ import { type IconName, VEHICLE_ICONS } from './icons';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Replaces `label` on an OptionPill. */
+  pillLabel?: string;
   icon?: IconName;
 }
 

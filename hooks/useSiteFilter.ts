@@ -12,7 +12,7 @@ interface SiteFilter {
 }
 
 /** Chooses the sites that History or Reports shows, archived ones included. It starts on the current site. */
-export function useSiteFilter(): SiteFilter {
+export function useSiteFilter({ currentSiteLabel }: { currentSiteLabel?: string } = {}): SiteFilter {
   const currentSite = useAppSelector(selectCurrentSite);
   const sites = useAppSelector(selectSites);
   const [choice, setChoice] = useState<{ siteId: string | null; currentSiteId: string }>();
@@ -23,6 +23,7 @@ export function useSiteFilter(): SiteFilter {
   const siteOptions = [currentSite, ...sites.filter(({ id }) => id !== currentSite.id)].map((site) => ({
     value: site.id,
     label: site.isArchived ? `${site.name} (archived)` : site.name,
+    pillLabel: site.id === currentSite.id ? currentSiteLabel : undefined,
     icon: SITE_ICONS[site.siteType],
   }));
   return {

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { VoidSelectionFooter } from '@/components/buttons/VoidSelectionFooter';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { NoMatchState } from '@/components/feedback/NoMatchState';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { type ActiveFilter, ActiveFilterPills, filterActiveSessions } from '@/components/inputs/ActiveFilterPills';
 import { SearchField } from '@/components/inputs/SearchField';
@@ -45,6 +46,11 @@ export default function ActiveListScreen(): ReactElement {
     )
   );
 
+  function clearFilters(): void {
+    setSearchText('');
+    setFilter('all');
+  }
+
   return (
     <Screen
       hasList
@@ -63,11 +69,7 @@ export default function ActiveListScreen(): ReactElement {
               data={sessions}
               ListEmptyComponent={
                 isFiltered ? (
-                  <EmptyState
-                    icon="magnify-close"
-                    title="No parked vehicle matches"
-                    message="Try another search or filter."
-                  />
+                  <NoMatchState title="No parked vehicle matches" onClearFilters={clearFilters} />
                 ) : (
                   <EmptyState
                     icon="parking"

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppIcon } from '@/components/icons/AppIcon';
 import { AppText } from '@/components/text/AppText';
 import type { IconName } from '@/constants/icons';
-import { RADIUS, SIZES } from '@/constants/layout';
+import { RADIUS, SIZES, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
 import { Touchable } from './Touchable';
 
@@ -17,6 +17,7 @@ interface FilterPillProps {
   icon?: IconName;
   isSelected?: boolean;
   opensSheet?: boolean;
+  maxWidth?: number;
 }
 
 export function FilterPill({
@@ -26,6 +27,7 @@ export function FilterPill({
   icon,
   isSelected,
   opensSheet,
+  maxWidth,
 }: FilterPillProps): ReactElement {
   const colors = useColors();
   const contentColor = isSelected ? 'background' : 'text';
@@ -37,7 +39,9 @@ export function FilterPill({
       onPress={onPress}
       style={[
         styles.pill,
+        opensSheet && styles.pillWithChevron,
         {
+          maxWidth,
           backgroundColor: isSelected ? colors.text : colors.surface,
           borderColor: isSelected ? colors.text : colors.outline,
         },
@@ -57,11 +61,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
-    gap: 6,
-    height: PILL_HEIGHT,
-    paddingHorizontal: 14,
+    gap: 4,
+    minHeight: PILL_HEIGHT,
+    paddingHorizontal: SPACING.gap,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
+  pillWithChevron: { paddingRight: SPACING.small },
   label: { flexShrink: 1 },
 });

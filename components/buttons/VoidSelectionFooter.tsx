@@ -17,7 +17,8 @@ export function VoidSelectionFooter({
 }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedSessions = sessions.filter(({ id }) => selection.isSelected(id));
-  const areAllSelected = sessions.length > 0 && selectedSessions.length === sessions.length;
+  const selectedCount = selectedSessions.length;
+  const areAllSelected = sessions.length > 0 && selectedCount === sessions.length;
 
   return (
     <Row>
@@ -28,8 +29,8 @@ export function VoidSelectionFooter({
       />
       <PillButton
         variant="danger"
-        label={`Void ${formatCount(selectedSessions.length, 'entry', 'entries')}`}
-        isDisabled={selectedSessions.length === 0}
+        label={selectedCount === 0 ? 'Void entries' : `Void ${formatCount(selectedCount, 'entry', 'entries')}`}
+        isDisabled={selectedCount === 0}
         onPress={() => setIsSheetOpen(true)}
         style={layoutStyles.fill}
       />

@@ -11,7 +11,7 @@ export type ActiveFilter = 'all' | VehicleType | 'overnight';
 const FILTER_OPTIONS: Option<ActiveFilter>[] = [
   { value: 'all', label: 'All' },
   ...VEHICLE_OPTIONS,
-  { value: 'overnight', label: 'Overnight', icon: 'weather-night' },
+  { value: 'overnight', label: 'Overnight' },
 ];
 
 export function filterActiveSessions(sessions: ActiveSession[], filter: ActiveFilter, now: Date): ActiveSession[] {
@@ -34,7 +34,6 @@ export function ActiveFilterPills({ sessions, now, value, onChange }: ActiveFilt
       {FILTER_OPTIONS.map((option) => (
         <FilterPill
           key={option.value}
-          icon={option.icon}
           label={`${option.label} ${formatNumber(filterActiveSessions(sessions, option.value, now).length)}`}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

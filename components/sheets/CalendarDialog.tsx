@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO, subMonths } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -13,6 +13,7 @@ import { SPACING } from '@/constants/layout';
 import { type DateRange, formatDateRange, toDateRange } from '@/domain/dateRange';
 import { useColors } from '@/hooks/useColors';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 const LOCALE = 'en-GB';
 registerTranslation(LOCALE, enGB);
@@ -31,6 +32,8 @@ export function CalendarDialog({ initialRange, now, onChange, onClose }: Calenda
     initialRange ? { startDate: parseISO(initialRange.firstDate), endDate: parseISO(initialRange.lastDate) } : {},
   );
   const range = startDate && toDateRange(startDate, endDate ?? startDate);
+  // A tall phone shows two months, and the one after `now` has no day to pick.
+  const initialMonth = useIsCompact() ? now : subMonths(now, 1);
   useHardwareBack(onClose);
 
   function applyRange(): void {
@@ -58,13 +61,13 @@ export function CalendarDialog({ initialRange, now, onChange, onClose }: Calenda
           mode="range"
           startDate={startDate}
           endDate={endDate}
-          date={now}
+          date={initialMonth}
           validRange={{ endDate: now }}
           onChange={setDates}
         />
         <View style={styles.bar}>
           <PillButton
-            label={range ? `Show ${formatDateRange(range)}` : 'Show'}
+            label={range ? `Show ${formatDateRange(range)}` : 'Show dates'}
             isDisabled={!range}
             onPress={applyRange}
           />

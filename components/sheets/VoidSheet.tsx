@@ -4,8 +4,10 @@ import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/cards/Card';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
 import { TextField } from '@/components/inputs/TextField';
-import { PillRow } from '@/components/layout/PillRow';
+import { layoutStyles } from '@/components/layout/layoutStyles';
+import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/text/AppText';
+import { SPACING } from '@/constants/layout';
 import { formatCount } from '@/domain/format';
 import { type ActiveSession, voidSchema } from '@/domain/session';
 import { useForm } from '@/hooks/useForm';
@@ -40,7 +42,7 @@ function VoidForm({ sessions, onVoided }: VoidFormProps): ReactElement {
       <AppText color="textMuted" align="center">
         No fee is charged, and the record stays in History. This cannot be undone.
       </AppText>
-      <PillRow>
+      <Row gap={SPACING.small} style={layoutStyles.wrap}>
         {COMMON_REASONS.map((reason) => (
           <FilterPill
             key={reason}
@@ -49,7 +51,7 @@ function VoidForm({ sessions, onVoided }: VoidFormProps): ReactElement {
             onPress={() => form.setValue('reason', reason)}
           />
         ))}
-      </PillRow>
+      </Row>
       <Card>
         <TextField label="Reason" autoCapitalize="sentences" {...form.getFieldProps('reason')} onSubmit={form.submit} />
       </Card>

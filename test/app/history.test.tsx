@@ -51,9 +51,21 @@ it('shows another site’s sessions under "All sites"', async () => {
   await insertCompletedSession({ siteId: (await insertSite()).id });
   await renderApp(dependencies, admin, { url: '/history' });
 
-  await pressControls('Site: North Gate', 'All sites');
+  await pressControls('Site: This site', 'All sites');
 
   expect(screen.getByText('B 1234 XY')).toBeOnTheScreen();
+});
+
+it.each([
+  ['/history', 'Site: This site'],
+  ['/reports', 'Site: North Gate'],
+])('labels the current site’s filter on %s as "%s"', async (url, expectedLabel) => {
+  const { dependencies, admin, insertSite } = await createInstallation();
+  await insertSite();
+
+  await renderApp(dependencies, admin, { url });
+
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 it('keeps its loaded pages while a receipt is open', async () => {

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createInstallation } from '../support/installation';
-import { advanceTimers, getControl, pressControls, pressHardwareBack, renderApp } from '../support/renderApp';
+import {
+  advanceTimers,
+  fillFields,
+  getControl,
+  pressControls,
+  pressHardwareBack,
+  renderApp,
+} from '../support/renderApp';
 
 async function openActiveList(role = 'admin') {
   const installation = await createInstallation();
@@ -26,6 +33,16 @@ it('filters by vehicle type', async () => {
   await pressControls('Cars 1');
 
   expect(screen.getByText(/^B \d A$/)).toHaveTextContent('B 2 A');
+});
+
+it('clears the search and the filter from the no-match state', async () => {
+  await openActiveList();
+  await pressControls('Cars 1');
+  await fillFields({ 'Plate or ticket code': 'B 1 A' });
+
+  await pressControls('Clear filters');
+
+  expect(screen.getAllByText(/^B \d A$/)).toHaveLength(3);
 });
 
 it('updates running fees each minute', async () => {

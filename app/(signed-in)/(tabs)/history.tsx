@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { PillButton } from '@/components/buttons/PillButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { NoMatchState } from '@/components/feedback/NoMatchState';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { DateRangePill } from '@/components/inputs/DateRangePill';
@@ -25,7 +25,7 @@ const TYPE_OPTIONS: Option<VehicleType | null>[] = [
 
 export default function HistoryScreen(): ReactElement {
   const now = useCurrentMinute();
-  const { siteIds, hasChoice, pillProps } = useSiteFilter();
+  const { siteIds, hasChoice, pillProps } = useSiteFilter({ currentSiteLabel: 'This site' });
   const [searchText, setSearchText] = useState('');
   const [dates, setDates] = useState<DateSelection>('all');
   const [vehicleType, setVehicleType] = useState<VehicleType | null>(null);
@@ -42,9 +42,7 @@ export default function HistoryScreen(): ReactElement {
   }
 
   const emptyState = isFiltered ? (
-    <EmptyState icon="magnify-close" title="No vehicle matches" message="Try another search or filter.">
-      <PillButton variant="outlined" label="Clear filters" onPress={clearFilters} />
-    </EmptyState>
+    <NoMatchState title="No vehicle matches" onClearFilters={clearFilters} />
   ) : (
     <EmptyState
       icon="history"
