@@ -9,9 +9,10 @@ import { PlateBadge } from '@/components/text/PlateBadge';
 import { VEHICLE_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 import type { CheckoutQuote } from '@/domain/checkoutQuote';
-import { formatDuration, formatShortDateTime, formatTime } from '@/domain/format';
+import { formatDuration, formatShortDateTime, formatTime, joinPhrases } from '@/domain/format';
 import { isOvernight } from '@/domain/session';
 import { VEHICLE_LABELS } from '@/domain/vehicle';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { selectSites } from '@/store/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 import { CardFields } from './CardFields';
@@ -21,6 +22,8 @@ import { Perforation } from './Perforation';
 export function CheckoutCard({ quote }: { quote: CheckoutQuote }): ReactElement {
   const { session } = quote;
   const site = useAppSelector(selectSites).find(({ id }) => id === session.siteId);
+  const isCompact = useIsCompact();
+  const summary = joinPhrases(VEHICLE_LABELS[session.vehicleType].singular, session.ticketCode);
   const exitTime = new Date(quote.exitAt);
   return (
     <GradientCard vehicleType={session.vehicleType}>
@@ -31,7 +34,7 @@ export function CheckoutCard({ quote }: { quote: CheckoutQuote }): ReactElement 
       <Row gap={SPACING.small} style={styles.summary}>
         <AppIcon name={VEHICLE_ICONS[session.vehicleType]} size={20} color="white" />
         <AppText size="label" color="white" style={layoutStyles.fill}>
-          {[VEHICLE_LABELS[session.vehicleType].singular, session.ticketCode, site?.name].join(' · ')}
+          {site && !isCompact ? joinPhrases(summary, site.name) : summary}
         </AppText>
       </Row>
       <Perforation />

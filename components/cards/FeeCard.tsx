@@ -9,25 +9,31 @@ import { SPACING } from '@/constants/layout';
 import type { FeeLine } from '@/domain/fee';
 import { formatFeeLine } from '@/domain/feeLabels';
 import { formatAmount } from '@/domain/format';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { selectCurrency } from '@/store/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 import { Card } from './Card';
 
 export function FeeCard({ lines, total }: { lines: FeeLine[]; total?: number }): ReactElement {
   const currency = useAppSelector(selectCurrency);
+  // On a short phone the lines can overflow, and the total must stay in view.
+  const isTotalFirst = useIsCompact();
+  const totalRow = total !== undefined && (
+    <Row accessible aria-label={`Total: ${formatAmount(total, currency)}`} style={styles.total}>
+      <AppText font="medium">Total</AppText>
+      <FittedText size="figure" font="bold" align="right" style={layoutStyles.fill}>
+        {formatAmount(total, currency)}
+      </FittedText>
+    </Row>
+  );
+
   return (
     <Card>
+      {isTotalFirst && totalRow}
       {lines.map((line) => (
         <DetailRow key={line.kind} label={formatFeeLine(line)} value={formatAmount(line.amount, currency)} />
       ))}
-      {total !== undefined && (
-        <Row accessible aria-label={`Total: ${formatAmount(total, currency)}`} style={styles.total}>
-          <AppText font="medium">Total</AppText>
-          <FittedText size="figure" font="bold" align="right" style={layoutStyles.fill}>
-            {formatAmount(total, currency)}
-          </FittedText>
-        </Row>
-      )}
+      {!isTotalFirst && totalRow}
     </Card>
   );
 }

@@ -26,32 +26,43 @@ export function TicketCard({ detail: { session, site } }: { detail: SessionDetai
   const qrSize = isCompact ? 132 : 198;
   return (
     <GradientCard vehicleType={session.vehicleType}>
-      <Row>
-        <Avatar.Icon
-          icon={SITE_ICONS[site.siteType]}
-          size={40}
-          color={LIGHT_COLORS[VEHICLE_TONES[session.vehicleType]]}
-          style={styles.siteIcon}
-        />
-        <View style={layoutStyles.fill}>
-          <AppText font="medium" color="white">
-            {site.name}
-          </AppText>
-          <AppText size="label" color="white">
-            Parking ticket
-          </AppText>
-        </View>
-      </Row>
-      <View style={styles.qrTile}>
+      {isCompact ? (
+        <AppText font="medium" color="white" align="center">
+          {site.name}
+        </AppText>
+      ) : (
+        <Row>
+          <Avatar.Icon
+            icon={SITE_ICONS[site.siteType]}
+            size={40}
+            color={LIGHT_COLORS[VEHICLE_TONES[session.vehicleType]]}
+            style={styles.siteIcon}
+          />
+          <View style={layoutStyles.fill}>
+            <AppText font="medium" color="white">
+              {site.name}
+            </AppText>
+            <AppText size="label" color="white">
+              Parking ticket
+            </AppText>
+          </View>
+        </Row>
+      )}
+      <View style={[styles.qrTile, isCompact && styles.compactQrTile]}>
         <View accessible role="img" aria-label="Ticket QR code" style={{ padding: qrSize * QUIET_ZONE_RATIO }}>
           <QRCode value={formatQrPayload(session)} size={qrSize} />
         </View>
-        <AppText size={isCompact ? 'body' : 'heading'} font="mono" color="black" style={styles.ticketCode}>
+        <AppText
+          size={isCompact ? 'body' : 'heading'}
+          font="mono"
+          color="black"
+          style={[styles.ticketCode, isCompact && styles.compactMargin]}
+        >
           {session.ticketCode}
         </AppText>
       </View>
       <Perforation />
-      <View style={styles.plate}>
+      <View style={[styles.plate, isCompact && styles.compactMargin]}>
         <PlateBadge plate={session.plate} />
       </View>
       <CardFields
@@ -76,4 +87,6 @@ const styles = StyleSheet.create({
   },
   ticketCode: { marginBottom: 10, letterSpacing: 3 },
   plate: { alignItems: 'center', marginBottom: SPACING.gap },
+  compactQrTile: { marginTop: 4, marginBottom: 0 },
+  compactMargin: { marginBottom: 4 },
 });

@@ -13,6 +13,7 @@ import { ANIMATION_MS } from '@/constants/layout';
 import { useDependencies } from '@/context/DependenciesContext';
 import { useColors } from '@/hooks/useColors';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { gateApi } from '@/store/gateApi';
 
@@ -21,6 +22,7 @@ export default function TicketScreen(): ReactElement {
   const { viewCapture } = useDependencies();
   const goBack = useGoBack();
   const colors = useColors();
+  const isCompact = useIsCompact();
   const ticketRef = useRef<View>(null);
   const query = useScreenQuery(gateApi.useGetSessionDetailQuery, { sessionId });
   const [shareImage] = gateApi.useShareTicketImageMutation();
@@ -30,6 +32,24 @@ export default function TicketScreen(): ReactElement {
   function shareTicketImage(): Promise<void> {
     return shareImage({ sessionId, capturePng: () => viewCapture.capturePng(ticketRef) }).unwrap();
   }
+
+  const actionRow = query.data && (
+    <ActionButtonRow
+      actions={[
+        { label: 'Image', icon: 'image-outline', perform: shareTicketImage },
+        {
+          label: 'PDF',
+          icon: 'file-document-outline',
+          perform: () => sharePdf({ sessionId, kind: 'ticket' }).unwrap(),
+        },
+        {
+          label: 'Print',
+          icon: 'printer-outline',
+          perform: () => printPdf({ sessionId, kind: 'ticket' }).unwrap(),
+        },
+      ]}
+    />
+  );
 
   if (query.data && query.data.session.status !== 'active') return <Redirect href={`/receipt/${sessionId}`} />;
   return (
@@ -41,35 +61,24 @@ export default function TicketScreen(): ReactElement {
           trailing={isNew && <Badge tone="success" icon="check" label="Entry saved" />}
         />
       }
-      footer={<PillButton label="Done" onPress={goBack} />}
+      footer={
+        <>
+          {isCompact && actionRow}
+          <PillButton label="Done" onPress={goBack} />
+        </>
+      }
     >
-      <QueryContent query={query} skeletonHeights={[500, 48]}>
+      <QueryContent query={query} skeletonHeights={[500]}>
         {(detail) => (
-          <>
-            <Animated.View entering={FadeInDown.duration(ANIMATION_MS)}>
-              {/* Android removes a collapsable view from the native tree, and it then cannot be captured. */}
-              <View ref={ticketRef} collapsable={false} style={{ backgroundColor: colors.background }}>
-                <TicketCard detail={detail} />
-              </View>
-            </Animated.View>
-            <ActionButtonRow
-              actions={[
-                { label: 'Image', icon: 'image-outline', perform: shareTicketImage },
-                {
-                  label: 'PDF',
-                  icon: 'file-document-outline',
-                  perform: () => sharePdf({ sessionId, kind: 'ticket' }).unwrap(),
-                },
-                {
-                  label: 'Print',
-                  icon: 'printer-outline',
-                  perform: () => printPdf({ sessionId, kind: 'ticket' }).unwrap(),
-                },
-              ]}
-            />
-          </>
+          <Animated.View entering={FadeInDown.duration(ANIMATION_MS)}>
+            {/* Android removes a collapsable view from the native tree, and it then cannot be captured. */}
+            <View ref={ticketRef} collapsable={false} style={{ backgroundColor: colors.background }}>
+              <TicketCard detail={detail} />
+            </View>
+          </Animated.View>
         )}
       </QueryContent>
+      {!isCompact && actionRow}
     </Screen>
   );
 }
