@@ -14,7 +14,7 @@ const ERROR_TEXTS: Record<ErrorCode, ErrorText | ((details: ErrorDetails) => Err
     message: 'Nothing was deleted. Try again, or restart the phone.',
   },
   databaseTooNew: { title: 'Update Palang', message: 'A newer version saved these records. Install it to open them.' },
-  databaseFailed: { title: 'Could not reach your records', message: 'Nothing was changed. Please try again.' },
+  databaseFailed: { title: 'Could not access records', message: 'Nothing was changed. Try again.' },
   diskFull: { title: 'Storage is full', message: 'Nothing was changed. Free some space, then try again.' },
   secureStoreFailed: { title: 'Could not update who is signed in', message: 'Try again, or restart the phone.' },
   fileWriteFailed: { title: 'Could not write the file', message: 'Your records are unchanged. Please try again.' },

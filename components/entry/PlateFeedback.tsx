@@ -41,7 +41,7 @@ function SlotContent({ form, now }: PlateFeedbackProps): ReactElement {
   if (suggestions.length === 0) {
     return (
       <AppText size="label" color="textMuted" align="center">
-        {form.plateText === '' ? 'For a returning vehicle, its digits are enough.' : ''}
+        {form.plateText === '' ? 'For a returning vehicle,\ntype its digits and tap its plate.' : ''}
       </AppText>
     );
   }
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    height: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
     paddingHorizontal: 14,
     borderWidth: 1,
     borderRadius: RADIUS.pill,

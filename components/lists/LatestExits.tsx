@@ -3,7 +3,7 @@ import { Card } from '@/components/cards/Card';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { SectionLabel } from '@/components/text/SectionLabel';
 import { calculateDurationMinutes } from '@/domain/fee';
-import { formatDuration, formatShortDateTime } from '@/domain/format';
+import { formatDuration, formatShortDateTime, joinPhrases } from '@/domain/format';
 import type { CompletedSession } from '@/domain/session';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
@@ -12,7 +12,7 @@ import { FinishedSessionRow } from './FinishedSessionRow';
 import { ListRow } from './ListRow';
 
 function formatExit({ entryAt, exitAt }: CompletedSession, now: Date): string {
-  return `${formatShortDateTime(exitAt, now)} · ${formatDuration(calculateDurationMinutes(entryAt, exitAt))}`;
+  return joinPhrases(formatShortDateTime(exitAt, now), formatDuration(calculateDurationMinutes(entryAt, exitAt)));
 }
 
 export function LatestExits({ siteId }: { siteId: string }): ReactElement {
@@ -21,11 +21,11 @@ export function LatestExits({ siteId }: { siteId: string }): ReactElement {
   return (
     <>
       <SectionLabel>Latest exits</SectionLabel>
-      <QueryContent query={query} skeletonHeights={[184]}>
+      <QueryContent isInline query={query} skeletonHeights={[184]}>
         {(sessions) => (
           <Card>
             {sessions.length === 0 && (
-              <ListRow icon="history" title="No exits yet" subtitle="Scan a ticket to record the first one." />
+              <ListRow icon="history" title="No exits yet" subtitle="Scan a ticket to record one." />
             )}
             {sessions.map((session) => (
               <FinishedSessionRow key={session.id} session={session} subtitle={formatExit(session, now)} />

@@ -1,9 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { Touchable } from '@/components/buttons/Touchable';
-import { Toast } from '@/components/feedback/Toast';
 import { AppIcon } from '@/components/icons/AppIcon';
 import { AppText } from '@/components/text/AppText';
 import { DARK_COLORS, OVERLAY_COLORS } from '@/constants/colors';
@@ -17,9 +16,11 @@ const CORNERS_PATH =
 
 interface ScannerFrameProps extends Omit<ScannerProps, 'isTorchOn'> {
   hasPermission: boolean;
+  /** Shown over the bottom of the camera view. */
+  toast: ReactNode;
 }
 
-export function ScannerFrame({ hasPermission, ...scannerProps }: ScannerFrameProps): ReactElement {
+export function ScannerFrame({ hasPermission, toast, ...scannerProps }: ScannerFrameProps): ReactElement {
   const { Scanner } = useDependencies();
   const isFocused = useIsFocused();
   const isCompact = useIsCompact();
@@ -49,9 +50,7 @@ export function ScannerFrame({ hasPermission, ...scannerProps }: ScannerFramePro
       >
         <AppIcon name="flashlight" color={isTorchOn ? 'black' : 'white'} />
       </Touchable>
-      <View style={styles.toast}>
-        <Toast />
-      </View>
+      <View style={styles.toast}>{toast}</View>
     </View>
   );
 }

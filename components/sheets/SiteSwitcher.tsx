@@ -10,7 +10,7 @@ import { layoutStyles } from '@/components/layout/layoutStyles';
 import { RadioRow } from '@/components/lists/RadioRow';
 import { AppText } from '@/components/text/AppText';
 import { SITE_ICONS } from '@/constants/icons';
-import { formatAmount, formatNumber } from '@/domain/format';
+import { formatAmount, formatNumber, joinPhrases, preventWrapping } from '@/domain/format';
 import { useAction } from '@/hooks/useAction';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { selectCurrency, selectCurrentSite, selectIsAdmin, selectSites } from '@/store/accountSlice';
@@ -62,7 +62,7 @@ export function SiteSwitcher(): ReactElement {
       />
       {isSheetOpen && (
         <Sheet title="Sites" onClose={() => setIsSheetOpen(false)}>
-          <QueryContent query={query} skeletonHeights={[openSiteCount * ROW_HEIGHT]}>
+          <QueryContent isInline query={query} skeletonHeights={[openSiteCount * ROW_HEIGHT]}>
             {(summaries) => (
               <Card>
                 {summaries
@@ -71,7 +71,10 @@ export function SiteSwitcher(): ReactElement {
                     <RadioRow
                       key={site.id}
                       title={site.name}
-                      subtitle={`${formatNumber(activeCount)} parked · ${formatAmount(todayIncome, currency)} today`}
+                      subtitle={joinPhrases(
+                        `${formatNumber(activeCount)} parked`,
+                        preventWrapping(`${formatAmount(todayIncome, currency)} today`),
+                      )}
                       leading={
                         <IconCircle
                           icon={SITE_ICONS[site.siteType]}

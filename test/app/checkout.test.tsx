@@ -61,8 +61,17 @@ it('shows a failed write and leaves the session active', async () => {
 
   await pressControls(/^Confirm/);
 
-  expect(screen.getByText('Could not reach your records')).toBeOnTheScreen();
+  expect(screen.getByText('Could not access records')).toBeOnTheScreen();
   expect(await readStoredSession()).toMatchObject({ status: 'active' });
+});
+
+it('dismisses the error of a failed write on Cancel', async () => {
+  const { dependencies } = await openCheckout();
+  dependencies.driver.setFault({ pattern: 'COMMIT', message: IO_ERROR });
+
+  await pressControls(/^Confirm/, 'Cancel');
+
+  expect(screen.queryByText('Could not access records')).toBeNull();
 });
 
 it('warns of a changed clock at checkout and on the receipt', async () => {

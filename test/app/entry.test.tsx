@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createInstallation, DISK_FULL_ERROR } from '../support/installation';
+import { createInstallation, DISK_FULL_ERROR, IO_ERROR } from '../support/installation';
 import { fillFields, getControl, pressControls, pressTwice, renderApp } from '../support/renderApp';
 
 async function openEntry(siteDetails = {}) {
@@ -102,4 +102,16 @@ it('shows a failed write and keeps the typed plate', async () => {
 
   expect(screen.getByText('Storage is full')).toBeOnTheScreen();
   expect(screen.getByLabelText('Plate number')).toHaveDisplayValue('B 9 A');
+});
+
+it('reloads the prices from the Retry of their error notice', async () => {
+  const { dependencies, attendant } = await createInstallation();
+  await renderApp(dependencies, attendant);
+  dependencies.driver.setFault({ pattern: 'FROM sessions', message: IO_ERROR });
+  await pressControls('Entry');
+  dependencies.driver.setFault(null);
+
+  await pressControls('Retry');
+
+  expect(screen.getByText('Rp 2,000 first hour')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createInstallation } from '../support/installation';
+import { createInstallation, IO_ERROR } from '../support/installation';
 import { fillFields, pressControls, renderApp, returnToForeground, runAndSettle } from '../support/renderApp';
 
 async function openExit(cameraStatus = 'granted') {
@@ -118,4 +118,18 @@ it('offers Retry when the camera fails to start', async () => {
   await pressControls('Retry');
 
   expect(screen.getByTestId('fake-scanner')).toBeOnTheScreen();
+});
+
+it('reloads the latest exits from the Retry of their error notice', async () => {
+  const { dependencies, attendant, insertCompletedSession } = await createInstallation();
+  await insertCompletedSession();
+  await renderApp(dependencies, attendant);
+  dependencies.driver.setFault({ pattern: 'FROM sessions', message: IO_ERROR });
+  await pressControls('Exit');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Could not access records/);
+  dependencies.driver.setFault(null);
+
+  await pressControls('Retry');
+
+  expect(screen.getByText('B 1234 XY')).toBeOnTheScreen();
 });

@@ -37,16 +37,24 @@ export default function BackupScreen(): ReactElement {
         <ListRow
           icon="content-save-outline"
           title="Save a backup"
+          subtitle="To a folder that you choose"
           isDisabled={isBusy}
           onPress={() => backup.run('save')}
         />
         <ListRow
           icon="share-variant-outline"
           title="Share a backup"
+          subtitle="By email or another app"
           isDisabled={isBusy}
           onPress={() => backup.run('share')}
         />
-        <ListRow icon="backup-restore" title="Restore a backup" isDisabled={isBusy} onPress={restore.pickBackup.run} />
+        <ListRow
+          icon="backup-restore"
+          title="Restore a backup"
+          subtitle="Replaces this phone’s data"
+          isDisabled={isBusy}
+          onPress={restore.pickBackup.run}
+        />
       </Card>
       <BackupStatus backup={backup} />
       <ProgressNotice label="Checking the backup" fraction={restore.fraction} />

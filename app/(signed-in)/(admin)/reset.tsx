@@ -66,7 +66,7 @@ export default function ResetScreen(): ReactElement {
           action={{ label: 'Back up', onPress: () => backup.run('save') }}
         />
       </BackupStatus>
-      <SectionLabel>Delete, at every site</SectionLabel>
+      <SectionLabel>What to delete at every site</SectionLabel>
       <Card>
         <RadioRow
           icon="ticket-outline"
@@ -83,7 +83,7 @@ export default function ResetScreen(): ReactElement {
           onPress={() => setScope('everything')}
         />
       </Card>
-      <QueryContent query={query} skeletonHeights={[20]}>
+      <QueryContent isInline query={query} skeletonHeights={[20]}>
         {(counts) => <HelpText>{formatConsequence(scope, counts)}</HelpText>}
       </QueryContent>
       {isSheetOpen && query.data && (

@@ -83,7 +83,7 @@ export default function EntryScreen(): ReactElement {
       <PlateFeedback form={form} now={now} />
       <VehicleTypePicker value={form.vehicleType} overview={overview.data} onChange={form.setVehicleType} />
       {overview.data?.lastEntry && <LastEntry session={overview.data.lastEntry} now={now} />}
-      <ErrorNotice error={overview.error} />
+      <ErrorNotice error={overview.error} onRetry={overview.refetch} />
     </Screen>
   );
 }

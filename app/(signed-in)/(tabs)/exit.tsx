@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Card } from '@/components/cards/Card';
 import { QueryContent } from '@/components/feedback/QueryContent';
+import { Toast } from '@/components/feedback/Toast';
 import { SearchField } from '@/components/inputs/SearchField';
 import { KeepAwake } from '@/components/layout/KeepAwake';
 import { Screen } from '@/components/layout/Screen';
@@ -16,6 +17,7 @@ import { ScannerFrame } from '@/components/scanner/ScannerFrame';
 import { HelpText } from '@/components/text/HelpText';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useScanHandler } from '@/hooks/useScanHandler';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { selectCurrentSite } from '@/store/accountSlice';
@@ -28,6 +30,7 @@ export default function ExitScreen(): ReactElement {
   const router = useRouter();
   const { id: siteId } = useAppSelector(selectCurrentSite);
   const now = useCurrentMinute();
+  const isCompact = useIsCompact();
   const camera = useCameraPermission();
   const scanHandler = useScanHandler();
   const [searchText, setSearchText] = useState('');
@@ -39,6 +42,8 @@ export default function ExitScreen(): ReactElement {
   );
   const isCameraAvailable = !camera.error && (camera.status === null || camera.status === 'granted');
   const showsScanner = isCameraAvailable && !isSearching;
+  // On a short phone a toast would cover half of the camera view.
+  const hasInlineToast = showsScanner && !isCompact;
 
   function openCheckout(sessionId: string): void {
     Keyboard.dismiss();
@@ -52,20 +57,16 @@ export default function ExitScreen(): ReactElement {
   }
 
   return (
-    <Screen isTab hasInlineToast={showsScanner} header={<TabHeader title="Exit" />}>
+    <Screen isTab hasInlineToast={hasInlineToast} header={<TabHeader title="Exit" />}>
       <KeepAwake />
       <SearchField value={searchText} onChangeText={setSearchText} onSubmit={openSingleMatch} />
       {isSearching && (
-        <QueryContent query={search} skeletonHeights={[62]}>
+        <QueryContent isInline query={search} skeletonHeights={[62]}>
           {({ sessions, tariffs }) => (
             <>
               <Card>
                 {sessions.length === 0 && (
-                  <ListRow
-                    icon="magnify-close"
-                    title="No parked vehicle matches"
-                    subtitle="Try the plate’s digits alone."
-                  />
+                  <ListRow icon="magnify" title="No parked vehicle matches" subtitle="Try the plate’s digits alone." />
                 )}
                 {sessions.map((session) => (
                   <ActiveSessionRow
@@ -84,7 +85,12 @@ export default function ExitScreen(): ReactElement {
         </QueryContent>
       )}
       {showsScanner && (
-        <ScannerFrame hasPermission={camera.status === 'granted'} onError={camera.reportError} {...scanHandler} />
+        <ScannerFrame
+          hasPermission={camera.status === 'granted'}
+          toast={hasInlineToast && <Toast />}
+          onError={camera.reportError}
+          {...scanHandler}
+        />
       )}
       {!isCameraAvailable && <CameraUnavailableCard camera={camera} />}
       {!isSearching && <LatestExits siteId={siteId} />}
