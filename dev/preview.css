@@ -33,6 +33,10 @@
 .phone * {
   scrollbar-width: none;
 }
+/* A browser scrolls a container with hidden overflow to a focused field, which would displace a sheet. */
+.phone [role='dialog'] > div {
+  overflow: clip !important;
+}
 
 .panel {
   width: 280px;

@@ -22,6 +22,7 @@ export interface PreviewControls {
   failCamera(): void;
   advanceClock(minutes: number): void;
   setSqlFault(fault: SqlFault | null): void;
+  getSqlIdleDurationMs(): number;
   listRecentSessions(): Promise<ParkingSession[]>;
   reinstall(datasetName: DatasetName): void;
 }
@@ -80,6 +81,7 @@ export async function createPreviewEnvironment(): Promise<PreviewEnvironment> {
     presentCode: camera.presentCode,
     failCamera: camera.failMount,
     setSqlFault: driver.setFault,
+    getSqlIdleDurationMs: driver.getIdleDurationMs,
     listRecentSessions: () => listRecentSessions(dependencies.repo),
     setCameraStatus(status) {
       camera.setStatus(status);

@@ -11,6 +11,8 @@ export interface SqlFault {
 
 export interface FaultyDriver extends SqliteDriver {
   setFault(fault: SqlFault | null): void;
+  /** The time since a statement last ran. A blocked statement does not count as running. */
+  getIdleDurationMs(): number;
 }
 
 /** Wraps a driver so that chosen statements fail or block. */
@@ -18,6 +20,8 @@ export function createFaultyDriver(driver: SqliteDriver): FaultyDriver {
   let fault: SqlFault | null = null;
   let matchCount = 0;
   let resumeStatement: (() => void) | undefined;
+  let runningStatementCount = 0;
+  let lastStatementEndMs = 0;
 
   async function applyFault(sql: string): Promise<void> {
     if (!fault || !new RegExp(fault.pattern).test(sql)) return;
@@ -29,7 +33,19 @@ export function createFaultyDriver(driver: SqliteDriver): FaultyDriver {
     });
   }
 
+  async function executeStatement<Result>(sql: string, execute: () => Promise<Result>): Promise<Result> {
+    await applyFault(sql);
+    runningStatementCount += 1;
+    try {
+      return await execute();
+    } finally {
+      runningStatementCount -= 1;
+      lastStatementEndMs = Date.now();
+    }
+  }
+
   return {
+    getIdleDurationMs: () => (runningStatementCount > 0 ? 0 : Date.now() - lastStatementEndMs),
     setFault(nextFault) {
       fault = nextFault;
       matchCount = 0;
@@ -39,9 +55,9 @@ export function createFaultyDriver(driver: SqliteDriver): FaultyDriver {
       const connection = await driver.openConnection();
       return {
         ...connection,
-        executeScript: (sql) => applyFault(sql).then(() => connection.executeScript(sql)),
-        runStatement: (sql, parameters) => applyFault(sql).then(() => connection.runStatement(sql, parameters)),
-        getRows: (sql, parameters) => applyFault(sql).then(() => connection.getRows(sql, parameters)),
+        executeScript: (sql) => executeStatement(sql, () => connection.executeScript(sql)),
+        runStatement: (sql, parameters) => executeStatement(sql, () => connection.runStatement(sql, parameters)),
+        getRows: (sql, parameters) => executeStatement(sql, () => connection.getRows(sql, parameters)),
       };
     },
   };

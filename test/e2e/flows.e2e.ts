@@ -4,7 +4,17 @@ import decodeQrCode from 'jsqr';
 import { PNG } from 'pngjs';
 import { launchPreviewBrowser } from './support/previewBrowser';
 import { openPreviewPage } from './support/previewPage';
-import { completeSetup, downloadFile, pickFile, pressControls, recordEntry, signIn } from './support/steps';
+import {
+  completeSetup,
+  downloadFile,
+  getCalendarDay,
+  pickFile,
+  pressControls,
+  recordEntry,
+  signIn,
+} from './support/steps';
+
+const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 
 let previewBrowser;
 
@@ -29,6 +39,17 @@ function testFlow(title, options, runFlow) {
 function decodeQrText(pngBytes) {
   const { data, width, height } = PNG.sync.read(pngBytes);
   return decodeQrCode(new Uint8ClampedArray(data), width, height)?.data;
+}
+
+/** Fails if the window or a scroll view clips any part of `locator`. */
+async function assertFullyVisible(locator) {
+  const visibleRatio = await locator.evaluate(
+    (element) =>
+      new Promise((resolve) =>
+        new IntersectionObserver(([entry]) => resolve(entry.intersectionRatio)).observe(element),
+      ),
+  );
+  assert.ok(visibleRatio > 0.99, `${locator} has a visible ratio of ${visibleRatio}, expected 1`);
 }
 
 for (const colorScheme of ['light', 'dark']) {
@@ -64,7 +85,7 @@ testFlow('focuses an empty plate field after Done', {}, async (app) => {
 
 testFlow('voids an entry from the sheets of Checkout', {}, async (app) => {
   await app.pressControl(/^Parked now/);
-  await app.pressControl(/ · 37 min/);
+  await app.pressControl(/·\s37\smin/);
   await app.pressControl('More');
   await app.pressControl('Void entry');
   await app.fillField('Reason', 'Typed twice');
@@ -110,4 +131,45 @@ testFlow('exports the same report after a backup, a reset and a restore', {}, as
 
   assert.ok(expectedCsv.split('\n').length > 1_000);
   assert.equal(await exportReport(), expectedCsv);
+});
+
+testFlow(
+  'shows the total and the payment method of the longest checkout on a small phone',
+  { ...SMALL_PHONE, datasetName: 'longest' },
+  async (app) => {
+    await pressControls(app, /^Parked now/, /^WM 8888 WMW1/);
+
+    await assertFullyVisible(app.getLabel(/^Total/));
+    await assertFullyVisible(app.getLabel('Payment method'));
+  },
+);
+
+testFlow('shows the QR code and Print together on a small phone', SMALL_PHONE, async (app) => {
+  await recordEntry(app, 'Z 1 Z');
+
+  await assertFullyVisible(app.getLabel('Ticket QR code'));
+  await assertFullyVisible(app.getControl('Print'));
+});
+
+testFlow(
+  'fits the filter of a 40-character site name on a small phone',
+  { ...SMALL_PHONE, datasetName: 'longest' },
+  async (app) => {
+    await app.pressControl('Reports');
+
+    await assertFullyVisible(app.getControl(/^Site:/));
+  },
+);
+
+testFlow('opens the calendar of a tall phone on the previous month and the current one', {}, async (app) => {
+  await pressControls(app, 'History', /^Dates/, 'Pick on a calendar');
+
+  await assertFullyVisible(getCalendarDay(app, 2026, 12, 1));
+  await assertFullyVisible(getCalendarDay(app, 2027, 1, 8));
+});
+
+testFlow('focuses the username field after Sign out', {}, async (app) => {
+  await pressControls(app, 'Settings', 'Sign out');
+
+  await app.page.locator('input[aria-label="Username"]:focus').waitFor();
 });

@@ -1,6 +1,6 @@
 import { formatQrPayload } from '@/domain/qrPayload';
-import { DISK_FULL_ERROR, fillSetup, IO_ERROR, pressControls, signIn } from '../support/steps';
-import { captureQueryStates } from './queryStates';
+import { fillSetup, IO_ERROR, pressControls, signIn } from '../support/steps';
+import { captureQueryStates, captureWriteStates } from './queryStates';
 
 async function captureFirstLaunch(app) {
   await app.waitForText('Could not open your records');
@@ -22,8 +22,13 @@ async function captureFirstLaunch(app) {
   await app.pressControl('History');
   await app.captureScreen('history-empty');
 
-  await pressControls(app, 'Settings', 'Sign out');
+  await pressControls(app, 'Settings', 'Reports');
+  await app.captureScreen('report-empty');
+
+  await pressControls(app, 'Back', 'Sign out');
   await app.captureScreen('sign-in');
+  await app.pressControl('Sign in');
+  await app.captureScreen('sign-in-errors');
   await signIn(app, 'owner', 'incorrect');
   await app.waitForText('Wrong username or password');
   await app.captureScreen('sign-in-failed');
@@ -37,6 +42,9 @@ async function captureEntryAndCheckout(app) {
   await app.captureScreen('dashboard');
   const sessions = await app.callControl('listRecentSessions');
   await app.pressControl('Entry');
+  await app.getControl('Ticket').waitFor();
+  await captureQueryStates(app, 'ticket', 'Ticket');
+  await app.pressControl('Done');
   await app.fillField('Plate number', sessions.find(({ status }) => status === 'completed').plate.slice(2, 5));
   await app.captureScreen('entry-suggestions');
   await app.fillField('Plate number', sessions[1].plate);
@@ -44,10 +52,7 @@ async function captureEntryAndCheckout(app) {
   await app.fillField('Plate number', 'B 77-AB');
   await app.captureScreen('entry-invalid');
   await app.fillField('Plate number', 'B 1234 XY');
-  await app.callControl('setSqlFault', { pattern: 'INSERT', message: DISK_FULL_ERROR });
-  await app.pressControl('Save');
-  await app.captureScreen('entry-failed');
-  await app.callControl('setSqlFault', null);
+  await captureWriteStates(app, 'entry', 'Save');
   await app.pressControl('Save');
   await app.captureScreen('ticket');
   await app.pressControl('Print');
@@ -63,7 +68,7 @@ async function captureEntryAndCheckout(app) {
   await app.captureScreen('checkout-fee-changed');
   await app.pressControl(/^Confirm/);
   await app.captureScreen('exit-paid');
-  await app.pressControl(/^B 1234 XY/);
+  await captureQueryStates(app, 'receipt', /^B 1234 XY/);
   await app.captureScreen('receipt');
   await app.pressControl('Print');
   await app.capturePdf('receipt');
@@ -73,6 +78,9 @@ async function captureExitStates(app) {
   const sessions = await app.callControl('listRecentSessions');
   await captureQueryStates(app, 'exit', 'Exit');
   await app.captureScreen('exit');
+  await app.fillField('Plate or ticket code', sessions[1].plate.slice(2, 4));
+  await app.captureScreen('exit-search');
+  await app.pressControl('Clear search');
   await app.presentCode(formatQrPayload(sessions.find(({ status }) => status === 'completed')));
   await app.captureScreen('exit-used-ticket');
   await app.presentCode(formatQrPayload(sessions.find(({ siteId }) => siteId !== sessions[0].siteId)));
@@ -103,10 +111,11 @@ async function captureExitStates(app) {
   await app.callControl('failCamera');
   await app.captureScreen('exit-camera-failed');
   await app.callControl('setCameraStatus', 'denied');
+  await app.captureScreen('exit-camera-off');
   await app.fillField('Plate or ticket code', 'QQQQ');
   await app.captureScreen('exit-no-match');
   await app.callControl('setCameraStatus', 'blocked');
-  await app.fillField('Plate or ticket code', sessions[1].plate.slice(2, 4));
+  await app.fillField('Plate or ticket code', sessions[1].plate.slice(2, 6));
   await app.captureScreen('exit-camera-denied');
 }
 
@@ -116,12 +125,21 @@ async function captureActiveList(app) {
   await app.captureScreen('parked');
   await app.fillField('Plate or ticket code', 'QQQQ');
   await app.captureScreen('parked-no-match');
-  await pressControls(app, 'Clear search', /^Overnight/, / Overnight$/);
+  await pressControls(app, 'Clear filters', /^Overnight/);
+  await app.captureScreen('parked-overnight');
+  await captureQueryStates(app, 'checkout', / Overnight$/);
   await app.captureScreen('checkout-overnight');
+  await captureWriteStates(app, 'checkout', /^Confirm/);
   await pressControls(app, 'Cancel', /^Cars/, 'Select to void', 'Select all');
   await app.captureScreen('parked-selection');
   await pressControls(app, /^Void \d/, 'Void');
   await app.captureScreen('parked-void');
+  await pressControls(app, 'Missed exit', 'Void');
+  await app.captureScreen('parked-voided');
+
+  await pressControls(app, 'Back', /^Current site/);
+  await app.getControl('High School Yard').waitFor();
+  await captureQueryStates(app, 'dashboard', 'High School Yard');
 }
 
 export const gateScenarios = [

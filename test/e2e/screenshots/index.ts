@@ -16,18 +16,21 @@ const PHONES = [
 ];
 const SETTLE_MS = 250;
 
-async function captureScreen(page, devtools, name) {
-  await page.mouse.move(0, 0);
+/** `prepareScreen` runs at each phone size, for a view that measures itself only once. */
+async function captureScreen(page, devtools, name, prepareScreen) {
+  await page.waitForFunction((idleMs) => window.previewControls.getSqlIdleDurationMs() > idleMs, SETTLE_MS);
   for (const { viewport, insets } of PHONES) {
     await page.setViewportSize(viewport);
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await prepareScreen?.();
+    await page.mouse.move(0, 0);
     await page.waitForTimeout(SETTLE_MS);
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${viewport.width}-${colorScheme}/${name}.png`,
-        style: '.panel { display: none; }',
+        style: '.panel { display: none; } * { transition: none !important; }',
       });
     }
   }
@@ -50,7 +53,7 @@ async function runScenario(previewBrowser, { name, options, run }) {
   try {
     await run({
       ...app,
-      captureScreen: (screenName) => captureScreen(app.page, devtools, screenName),
+      captureScreen: (screenName, prepareScreen) => captureScreen(app.page, devtools, screenName, prepareScreen),
       capturePdf: (pdfName) => capturePdf(app.page, pdfName),
     });
   } catch (error) {

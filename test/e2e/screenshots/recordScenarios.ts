@@ -1,4 +1,4 @@
-import { IO_ERROR, pickCalendarDay, pressControls } from '../support/steps';
+import { getCalendarDay, IO_ERROR, pressControls } from '../support/steps';
 import { captureQueryStates } from './queryStates';
 
 async function captureHistory(app) {
@@ -7,17 +7,22 @@ async function captureHistory(app) {
   await app.captureScreen('history');
   await app.pressControl(/^Site:/);
   await app.captureScreen('history-site-filter');
-  await pressControls(app, 'All sites', /^Vehicle type/, 'Cars');
-  await app.fillField('Plate or ticket code', '12');
+  await pressControls(app, 'All sites', /^Vehicle type/);
+  await app.captureScreen('history-type-filter');
+  await app.pressControl('Cars');
+  await app.fillField('Plate or ticket code', '42');
+  await app.getControl(/^F 42 ?05 YV/).waitFor();
   await app.captureScreen('history-filtered');
   await app.fillField('Plate or ticket code', 'IO 00');
   await app.captureScreen('history-no-match');
   await pressControls(app, 'Clear filters', /^Dates/);
   await app.captureScreen('history-date-filter');
   await app.pressControl('Pick on a calendar');
-  await pickCalendarDay(app, 2027, 1, 4);
-  await pickCalendarDay(app, 2027, 1, 7);
-  await app.captureScreen('calendar');
+  await app.captureScreen('calendar', async () => {
+    await pressControls(app, 'Close', /^Dates/, 'Pick on a calendar');
+    await getCalendarDay(app, 2027, 1, 4).click();
+    await getCalendarDay(app, 2027, 1, 7).click();
+  });
 }
 
 async function captureReport(app, name) {

@@ -1,5 +1,5 @@
 import { pressControls, signIn } from '../support/steps';
-import { captureQueryStates } from './queryStates';
+import { captureQueryStates, captureWriteStates } from './queryStates';
 
 async function captureTariffs(app) {
   await app.pressControl(/^Current site/);
@@ -10,6 +10,8 @@ async function captureTariffs(app) {
   await app.captureScreen('settings-theme');
   await pressControls(app, 'System', 'Change password');
   await app.captureScreen('password');
+  await app.pressControl('Save password');
+  await app.captureScreen('password-errors');
   await app.pressControl('Back');
   await captureQueryStates(app, 'tariffs', 'Tariffs');
   await app.captureScreen('tariffs');
@@ -20,12 +22,16 @@ async function captureTariffs(app) {
   await app.captureScreen('tariff-invalid');
   await app.pressControl('Flat');
   await app.captureScreen('tariff-flat');
+  await captureWriteStates(app, 'tariff', 'Save tariff');
   await app.pressControl('Back');
   await app.captureScreen('tariff-discard');
 }
 
 async function captureSites(app) {
-  await pressControls(app, 'Settings', 'Sites', 'Add site', 'School');
+  await app.waitForText('Last 7 days');
+  await app.pressControl('Settings');
+  await captureQueryStates(app, 'sites', 'Sites');
+  await pressControls(app, 'Add site', 'School');
   await app.fillField('Site name', 'Sports Field');
   await app.fillField('Motorcycles', '0');
   await app.captureScreen('site-new');
@@ -76,6 +82,8 @@ async function captureUsers(app) {
   await signIn(app, 'morning');
   await app.pressControl('Settings');
   await app.captureScreen('settings-attendant');
+  await app.pressControl('Export parked vehicles');
+  await app.captureScreen('transfer-attendant');
 }
 
 export const settingsScenarios = [

@@ -31,11 +31,11 @@ export async function recordEntry(app, plate) {
   await app.pressControl('Entry');
   await app.fillField('Plate number', plate);
   await app.pressControl('Save');
-  await app.waitForText('Parking ticket');
+  await app.getLabel('Ticket QR code').waitFor();
 }
 
-export async function pickCalendarDay(app, year, month, day) {
-  await app.page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
+export function getCalendarDay(app, year, month, day) {
+  return app.page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`);
 }
 
 export async function downloadFile(app, controlName) {
