@@ -1,7 +1,14 @@
-import { BackHandler, TextInput } from 'react-native';
+import { Appearance, BackHandler, TextInput } from 'react-native';
 
 // BottomSheetTextInput calls this on blur, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+// react-native-web lacks this too. A browser's native parts, such as scrollbars, follow the CSS color-scheme.
+Object.assign(Appearance, {
+  setColorScheme(colorScheme: string) {
+    document.documentElement.style.colorScheme = colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+  },
+});
 
 // Escape stands in for Android's back button.
 const backHandlers: (() => unknown)[] = [];

@@ -1,10 +1,9 @@
+import { MAX_AMOUNT } from '@/domain/tariff';
 import { VEHICLE_TYPES } from '@/domain/vehicle';
 import type { Dependencies } from '@/services/dependencies';
 import { subDays, subMinutes } from 'date-fns';
 import { insertSampleSite, insertSampleUser } from './sampleAccounts';
 import { SessionSampler } from './sessionSampler';
-
-const MAX_AMOUNT = 10_000_000;
 
 /** The longest values that screens must fit: 12-character plates, 40-character site names and nine-digit amounts. */
 export async function insertLongestValues(dependencies: Dependencies): Promise<void> {

@@ -39,6 +39,7 @@
 }
 
 .panel {
+  color-scheme: light;
   width: 280px;
   max-height: 90dvh;
   overflow: auto;

@@ -1,5 +1,6 @@
 import { format, isSameDay, isSameYear } from 'date-fns';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { calculateDurationMinutes } from './fee';
 
 // Intl is avoided because its output differs between Android, iOS and Node.
 export function formatNumber(value: number): string {
@@ -35,6 +36,10 @@ export function formatDuration(durationMinutes: number): string {
     { value: durationMinutes % minutesInHour, unit: 'min' },
   ].filter(({ value }) => value > 0);
   return preventWrapping(parts.map(({ value, unit }) => `${value} ${unit}`).join(' ') || '0 min');
+}
+
+export function formatSessionDuration({ entryAt, exitAt }: { entryAt: string; exitAt: string }): string {
+  return formatDuration(calculateDurationMinutes(entryAt, exitAt));
 }
 
 export function formatTime(isoTime: string): string {

@@ -1,5 +1,5 @@
 import { calculateDurationMinutes, calculateFee, type FeeLine } from './fee';
-import { formatDateTime, formatDuration } from './format';
+import { formatDateTime, formatSessionDuration } from './format';
 import { type CompletedSession, PAYMENT_PHRASES, type SessionDetail } from './session';
 import { VEHICLE_LABELS } from './vehicle';
 
@@ -25,7 +25,7 @@ export function listDetailFields({ session, site, exitUsername }: SessionDetail)
       return [
         ...entryFields,
         { label: 'Exit', value: formatDateTime(session.exitAt) },
-        { label: 'Duration', value: formatDuration(calculateDurationMinutes(session.entryAt, session.exitAt)) },
+        { label: 'Duration', value: formatSessionDuration(session) },
         { label: 'Attendant', value: exitUsername ?? '' },
       ];
     case 'voided':

@@ -10,7 +10,7 @@ export type PaymentMethod = 'cash' | 'other';
 export const PAYMENT_LABELS: Record<PaymentMethod, string> = { cash: 'Cash', other: 'Other' };
 
 /** Completes the sentence "Paid …". */
-export const PAYMENT_PHRASES: Record<PaymentMethod, string> = { cash: 'in cash', other: 'by other method' };
+export const PAYMENT_PHRASES: Record<PaymentMethod, string> = { cash: 'in cash', other: 'by another method' };
 
 interface SessionEntry {
   id: string;

@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { CheckoutQuote } from '@/domain/checkoutQuote';
-import { calculateDurationMinutes } from '@/domain/fee';
-import { formatAmount, formatDuration, joinPhrases } from '@/domain/format';
+import { formatAmount, formatSessionDuration, joinPhrases } from '@/domain/format';
 import { type CompletedSession, PAYMENT_PHRASES, type PaymentMethod } from '@/domain/session';
 import { selectCurrency } from '@/store/accountSlice';
 import { gateApi } from '@/store/gateApi';
@@ -23,11 +22,11 @@ interface Checkout {
 }
 
 function buildPaidToast(session: CompletedSession, currency: string): ToastContent {
-  const { fee, paymentMethod, plate, entryAt, exitAt } = session;
+  const { fee, paymentMethod, plate } = session;
   return {
     tone: 'success',
     title: fee === 0 ? 'Free exit' : `Paid ${formatAmount(fee, currency)} ${PAYMENT_PHRASES[paymentMethod]}`,
-    message: joinPhrases(plate, formatDuration(calculateDurationMinutes(entryAt, exitAt))),
+    message: joinPhrases(plate, formatSessionDuration(session)),
     link: { label: 'Receipt', href: `/receipt/${session.id}` },
   };
 }

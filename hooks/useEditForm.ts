@@ -6,7 +6,7 @@ import { showToast } from '@/store/toastSlice';
 import { type Form, useForm } from './useForm';
 import { useGoBack } from './useGoBack';
 
-export interface EditForm<Values> extends Form<Values> {
+interface EditForm<Values> extends Form<Values> {
   /** Leaves the screen without asking about unsaved changes, and shows `toastTitle`. */
   finishEditing(toastTitle: string): void;
 }

@@ -1,4 +1,4 @@
-import { useNavigation, useRouter } from 'expo-router';
+import { useFocusEffect, useNavigation, useRouter } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { buildScanToast } from '@/components/scanner/buildScanToast';
 import { useDependencies } from '@/context/DependenciesContext';
@@ -25,6 +25,8 @@ export function useScanHandler(): Pick<ScannerProps, 'onDetect' | 'onReady'> {
 
   const restartDebouncer = useCallback(() => debouncer.restartTimers(clock.getTime().getTime()), [clock, debouncer]);
   useActiveEffect(restartDebouncer);
+  // The cleanup runs when the screen loses focus, which stops the camera.
+  useFocusEffect(useCallback(() => () => debouncer.removeExpiredCodes(clock.getTime().getTime()), [clock, debouncer]));
 
   const scan = useAction(async (text: string) => {
     const result = await resolveScan({ siteId: site.id, text }).unwrap();

@@ -16,8 +16,8 @@ export function useSiteFilter({ currentSiteLabel }: { currentSiteLabel?: string 
   const currentSite = useAppSelector(selectCurrentSite);
   const sites = useAppSelector(selectSites);
   const [choice, setChoice] = useState<{ siteId: string | null; currentSiteId: string }>();
-  // A site switch discards the choice.
-  if (choice && choice.currentSiteId !== currentSite.id) setChoice(undefined);
+  const isSiteDeleted = Boolean(choice?.siteId) && !sites.some(({ id }) => id === choice?.siteId);
+  if (choice && (isSiteDeleted || choice.currentSiteId !== currentSite.id)) setChoice(undefined);
   const value = choice ? choice.siteId : currentSite.id;
 
   const siteOptions = [currentSite, ...sites.filter(({ id }) => id !== currentSite.id)].map((site) => ({

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { AppIcon } from '@/components/icons/AppIcon';
 import { Row } from '@/components/layout/Row';
@@ -15,11 +15,13 @@ export function LastEntry({ session, now }: { session: ParkingSession; now: Date
   return (
     <Row gap={8} style={styles.row}>
       <AppIcon name="check-circle-outline" size={20} color="textMuted" />
-      <AppText aria-live="polite" size="label" color="textMuted" style={styles.text}>
-        {'Last entry '}
-        <PlateText plate={session.plate} size="label" />
-        {` at ${formatShortDateTime(session.entryAt, now)}`}
-      </AppText>
+      <View accessible aria-live="polite" style={styles.text}>
+        <AppText size="label" color="textMuted">
+          {'Last entry '}
+          <PlateText plate={session.plate} size="label" />
+          {` at ${formatShortDateTime(session.entryAt, now)}`}
+        </AppText>
+      </View>
       <LinkButton
         label={isActive ? 'Ticket' : 'Receipt'}
         onPress={() => router.navigate(`/${isActive ? 'ticket' : 'receipt'}/${session.id}`)}

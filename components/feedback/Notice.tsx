@@ -16,7 +16,7 @@ const TONE_ICONS: Partial<Record<Tone, IconName>> = {
   error: 'close-circle-outline',
 };
 
-export interface NoticeProps {
+interface NoticeProps {
   tone: Tone;
   title: string;
   message?: string;

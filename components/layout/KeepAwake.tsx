@@ -2,7 +2,8 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
-function WakeLock(): null {
+/** Keeps the display on while it is mounted. */
+export function WakeLock(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
 }

@@ -2,13 +2,13 @@ import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-rou
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { DARK_THEME, LIGHT_THEME } from '@/constants/themes';
 import { selectTheme } from '@/store/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 
-/** Applies the theme setting to Paper, the navigators, the status bar and the root view. */
+/** Applies the theme setting to Paper, the navigators, the status bar, the root view and native dialogs. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const systemScheme = useColorScheme();
   const preference = useAppSelector(selectTheme);
@@ -20,6 +20,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
     [background, isDark],
   );
 
+  useEffect(() => Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference), [preference]);
   useEffect(() => {
     void setBackgroundColorAsync(background);
   }, [background]);

@@ -5,11 +5,10 @@ import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
 import { formatDayTitle } from '@/domain/dateRange';
-import { calculateDurationMinutes } from '@/domain/fee';
 import {
   formatAmount,
   formatCount,
-  formatDuration,
+  formatSessionDuration,
   formatShortDateTime,
   formatTime,
   joinPhrases,
@@ -29,7 +28,7 @@ interface HistoryItemProps extends HistoryRow {
 
 function formatStay({ status, entryAt, exitAt, voidReason }: FinishedSession): string {
   if (status === 'voided') return joinPhrases(formatTime(exitAt), voidReason);
-  const duration = formatDuration(calculateDurationMinutes(entryAt, exitAt));
+  const duration = formatSessionDuration({ entryAt, exitAt });
   return joinPhrases(`${formatShortDateTime(entryAt, new Date(exitAt))} – ${formatTime(exitAt)}`, duration);
 }
 

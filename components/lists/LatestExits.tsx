@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/cards/Card';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { SectionLabel } from '@/components/text/SectionLabel';
-import { calculateDurationMinutes } from '@/domain/fee';
-import { formatDuration, formatShortDateTime, joinPhrases } from '@/domain/format';
+import { formatSessionDuration, formatShortDateTime, joinPhrases } from '@/domain/format';
 import type { CompletedSession } from '@/domain/session';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
@@ -11,8 +10,8 @@ import { gateApi } from '@/store/gateApi';
 import { FinishedSessionRow } from './FinishedSessionRow';
 import { ListRow } from './ListRow';
 
-function formatExit({ entryAt, exitAt }: CompletedSession, now: Date): string {
-  return joinPhrases(formatShortDateTime(exitAt, now), formatDuration(calculateDurationMinutes(entryAt, exitAt)));
+function formatExit(session: CompletedSession, now: Date): string {
+  return joinPhrases(formatShortDateTime(session.exitAt, now), formatSessionDuration(session));
 }
 
 export function LatestExits({ siteId }: { siteId: string }): ReactElement {

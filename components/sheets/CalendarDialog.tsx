@@ -1,7 +1,6 @@
 import { parseISO, subMonths } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PillButton } from '@/components/buttons/PillButton';
@@ -12,8 +11,8 @@ import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
 import { type DateRange, formatDateRange, toDateRange } from '@/domain/dateRange';
 import { useColors } from '@/hooks/useColors';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { ModalLayer } from './ModalLayer';
 
 const LOCALE = 'en-GB';
 registerTranslation(LOCALE, enGB);
@@ -34,7 +33,6 @@ export function CalendarDialog({ initialRange, now, onChange, onClose }: Calenda
   const range = startDate && toDateRange(startDate, endDate ?? startDate);
   // A tall phone shows two months, and the one after `now` has no day to pick.
   const initialMonth = useIsCompact() ? now : subMonths(now, 1);
-  useHardwareBack(onClose);
 
   function applyRange(): void {
     if (range) onChange(range);
@@ -42,8 +40,8 @@ export function CalendarDialog({ initialRange, now, onChange, onClose }: Calenda
   }
 
   return (
-    <Portal>
-      <SafeAreaView role="dialog" aria-modal style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
+    <ModalLayer onRequestClose={onClose}>
+      <SafeAreaView style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
         <Row style={styles.bar}>
           <RoundButton icon="close" label="Close" onPress={onClose} />
           <View style={layoutStyles.fill}>
@@ -73,7 +71,7 @@ export function CalendarDialog({ initialRange, now, onChange, onClose }: Calenda
           />
         </View>
       </SafeAreaView>
-    </Portal>
+    </ModalLayer>
   );
 }
 

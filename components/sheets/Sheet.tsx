@@ -3,16 +3,14 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
-import Animated, { FadeOut } from 'react-native-reanimated';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsInSheetContext } from '@/components/inputs/BaseTextInput';
 import { AppText } from '@/components/text/AppText';
 import { ANIMATION_MS, RADIUS, SPACING } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { ModalLayer } from './ModalLayer';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_MS };
 
@@ -34,43 +32,38 @@ function LockedBackdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-/** Open for as long as it is mounted. `children` render in a portal, outside the screen's navigation context. */
+/** Open for as long as it is mounted. */
 export function Sheet({ title, onClose, isLocked, children }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
 
-  useEffect(() => Keyboard.dismiss(), []);
-  useHardwareBack(() => !isLocked && onClose());
-
   return (
-    <Portal>
-      <Animated.View role="dialog" aria-modal exiting={FadeOut.duration(ANIMATION_MS)} style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          accessible={false}
-          animationConfigs={ANIMATION_CONFIG}
-          topInset={insets.top + SPACING.small}
-          enablePanDownToClose={!isLocked}
-          keyboardBlurBehavior="restore"
-          onClose={onClose}
-          backdropComponent={isLocked ? LockedBackdrop : ClosingBackdrop}
-          backgroundStyle={[
-            styles.background,
-            { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.outline}` },
-          ]}
-          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textMuted }]}
+    <ModalLayer onRequestClose={() => !isLocked && onClose()}>
+      <BottomSheet
+        accessible={false}
+        animationConfigs={ANIMATION_CONFIG}
+        topInset={insets.top + SPACING.small}
+        enablePanDownToClose={!isLocked}
+        keyboardBlurBehavior="restore"
+        onClose={onClose}
+        backdropComponent={isLocked ? LockedBackdrop : ClosingBackdrop}
+        backgroundStyle={[
+          styles.background,
+          { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.outline}` },
+        ]}
+        handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textMuted }]}
+      >
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.page }]}
         >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.page }]}
-          >
-            <AppText role="heading" size="heading" font="bold" align="center">
-              {title}
-            </AppText>
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </Animated.View>
-    </Portal>
+          <AppText role="heading" size="heading" font="bold" align="center">
+            {title}
+          </AppText>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </ModalLayer>
   );
 }
 

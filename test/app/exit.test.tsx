@@ -133,3 +133,27 @@ it('reloads the latest exits from the Retry of their error notice', async () => 
 
   expect(screen.getByText('B 1234 XY')).toBeOnTheScreen();
 });
+
+it('accepts a ticket that had left the view before Exit lost focus', async () => {
+  const { app, dependencies, insertCompletedSession } = await openExit();
+  const session = await insertCompletedSession();
+  await app.scanTicket(session);
+  dependencies.clock.advanceMinutes(1);
+  await pressControls('History', 'Exit');
+
+  await app.scanTicket(session);
+
+  expect(screen.getByText('Already exited at 09:42')).toBeOnTheScreen();
+});
+
+it('closes the site switcher when a scan behind it opens Checkout', async () => {
+  const { dependencies, admin, insertSite, insertActiveSession } = await createInstallation();
+  await insertSite();
+  const app = await renderApp(dependencies, admin, { url: '/exit' });
+  await pressControls(/North Gate/);
+  expect(screen.getByText('Corner Shop')).toBeOnTheScreen();
+
+  await app.scanTicket(await insertActiveSession());
+
+  expect(screen.queryByText('Corner Shop')).toBeNull();
+});

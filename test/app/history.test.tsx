@@ -91,3 +91,15 @@ it('refetches only its first page after a write', async () => {
 
   expect(getList().props.data).toHaveLength(50);
 });
+
+it('returns to the current site when the filtered site is deleted', async () => {
+  const { dependencies, admin, insertSite, insertCompletedSession } = await createInstallation();
+  await insertSite();
+  await insertCompletedSession();
+  await renderApp(dependencies, admin, { url: '/history' });
+  await pressControls('Site: This site', 'Corner Shop');
+
+  await pressControls('Settings', /^Sites/, 'Corner Shop', 'Delete site', 'Delete site', 'Back', 'History');
+
+  expect(screen.getByText('B 1234 XY')).toBeOnTheScreen();
+});

@@ -38,5 +38,5 @@ it('prints the stored fee without lines that would not sum to it', async () => {
   const { html } = buildReceiptDocument({ ...detail, session: { ...detail.session, fee: 7_500 } }, 'IDR');
 
   expect(html).toContain('7,500');
-  expect(html).not.toContain('First 1 h');
+  expect(html).not.toMatch(/First\s1\sh/);
 });
