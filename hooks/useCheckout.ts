@@ -5,6 +5,7 @@ import { type CompletedSession, PAYMENT_PHRASES, type PaymentMethod } from '@/do
 import { selectCurrency } from '@/store/accountSlice';
 import { gateApi } from '@/store/gateApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { sessionThunks } from '@/store/sessionThunks';
 import { showToast, type ToastContent } from '@/store/toastSlice';
 import { useAction } from './useAction';
 import { useGoBack } from './useGoBack';
@@ -37,7 +38,7 @@ export function useCheckout(sessionId: string): Checkout {
   const goBack = useGoBack();
   const currency = useAppSelector(selectCurrency);
   const [createQuote, initialQuote] = gateApi.useCreateCheckoutQuoteMutation();
-  const [completeCheckout, completion] = gateApi.useCompleteCheckoutMutation();
+  const [isCompleted, setIsCompleted] = useState(false);
   const [feeChange, setFeeChange] = useState<{ quote: CheckoutQuote; previousTotal: number }>();
   const quote = feeChange?.quote ?? initialQuote.data;
 
@@ -46,11 +47,12 @@ export function useCheckout(sessionId: string): Checkout {
 
   const confirmation = useAction(async (paymentMethod: PaymentMethod) => {
     if (!quote) return;
-    const result = await completeCheckout({ quote, paymentMethod }).unwrap();
+    const result = await dispatch(sessionThunks.completeCheckout({ quote, paymentMethod }));
     if (result.kind === 'feeChanged') {
       setFeeChange({ quote: result.quote, previousTotal: quote.fee.total });
       await new Promise((resolve) => setTimeout(resolve, RECONFIRM_DELAY_MS));
     } else {
+      setIsCompleted(true);
       goBack();
       dispatch(showToast(buildPaidToast(result.session, currency)));
     }
@@ -60,7 +62,7 @@ export function useCheckout(sessionId: string): Checkout {
     quoteQuery: { data: quote, isCurrent: true, error: initialQuote.error, refetch: loadQuote },
     previousTotal: feeChange?.previousTotal,
     // Stays true after success, because the screen still takes taps while it animates out.
-    isConfirming: confirmation.isPending || completion.data?.kind === 'completed',
+    isConfirming: confirmation.isPending || isCompleted,
     confirmCheckout: confirmation.run,
   };
 }

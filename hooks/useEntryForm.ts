@@ -7,6 +7,7 @@ import type { VehicleType } from '@/domain/vehicle';
 import { selectCurrentSite } from '@/store/accountSlice';
 import { gateApi } from '@/store/gateApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { sessionThunks } from '@/store/sessionThunks';
 import { dismissToast } from '@/store/toastSlice';
 import { type Action, useAction } from './useAction';
 import { useScreenQuery } from './useScreenQuery';
@@ -28,7 +29,6 @@ export function useEntryForm(): EntryForm {
   const router = useRouter();
   const dispatch = useAppDispatch();
   const site = useAppSelector(selectCurrentSite);
-  const [recordEntry] = gateApi.useRecordEntryMutation();
   const [plateText, setPlateText] = useState('');
   const [vehicleType, setVehicleType] = useState<VehicleType>('motorcycle');
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -54,7 +54,7 @@ export function useEntryForm(): EntryForm {
     if (!canSave) return;
     setHasSubmitted(true);
     if (plateError) return;
-    const session = await recordEntry({ siteId: site.id, plate, vehicleType }).unwrap();
+    const session = await dispatch(sessionThunks.recordEntry({ siteId: site.id, plate, vehicleType }));
     changePlateText('');
     setVehicleType('motorcycle');
     dispatch(dismissToast());

@@ -1,9 +1,9 @@
-import { completeCheckout, createCheckoutQuote } from '@/services/checkout';
+import { createCheckoutQuote } from '@/services/checkout';
 import { getDashboard } from '@/services/dashboard';
-import { findPlateMatches, getGateOverview, recordEntry } from '@/services/entry';
+import { findPlateMatches, getGateOverview } from '@/services/entry';
 import { listLatestExits, resolveScan } from '@/services/exit';
 import { printSessionPdf, shareSessionPdf, shareTicketImage } from '@/services/sessionDocuments';
-import { getSessionDetail, listActiveSessions, voidSessions } from '@/services/sessions';
+import { getSessionDetail, listActiveSessions } from '@/services/sessions';
 import { api } from './api';
 import { createQueryFn } from './queryFn';
 
@@ -21,10 +21,6 @@ export const gateApi = api.injectEndpoints({
       queryFn: createQueryFn(getSessionDetail),
       providesTags: ['Sessions', 'Sites', 'Users'],
     }),
-
-    recordEntry: build.mutation({ queryFn: createQueryFn(recordEntry), invalidatesTags: ['Sessions'] }),
-    completeCheckout: build.mutation({ queryFn: createQueryFn(completeCheckout), invalidatesTags: ['Sessions'] }),
-    voidSessions: build.mutation({ queryFn: createQueryFn(voidSessions), invalidatesTags: ['Sessions'] }),
 
     // These write nothing. They are mutations so that they are never cached or refetched.
     resolveScan: build.mutation({ queryFn: createQueryFn(resolveScan) }),

@@ -6,7 +6,7 @@ import type { Dependencies } from '@/services/dependencies';
 import { selectCurrentUser, selectCurrentUserOrNull, setAccount } from './accountSlice';
 import type { RootState } from './store';
 
-type Service<Input, Result> = (dependencies: Dependencies, currentUser: User, input: Input) => Promise<Result>;
+export type Service<Input, Result> = (dependencies: Dependencies, currentUser: User, input: Input) => Promise<Result>;
 type QueryResult<Result> = { data: Result } | { error: SerializedAppError };
 type QueryFn<Input, Result> = (input: Input, queryApi: BaseQueryApi) => Promise<QueryResult<Result>>;
 

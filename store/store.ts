@@ -15,7 +15,7 @@ const rootReducer = combineSlices(accountSlice, toastSlice, api);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Dependencies, UnknownAction>;
-export type AppThunk = ThunkAction<Promise<void>, RootState, Dependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Promise<Result>, RootState, Dependencies, UnknownAction>;
 type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(dependencies: Dependencies): AppStore {

@@ -11,8 +11,8 @@ import { SPACING } from '@/constants/layout';
 import { formatCount } from '@/domain/format';
 import { type ActiveSession, voidSchema } from '@/domain/session';
 import { useForm } from '@/hooks/useForm';
-import { gateApi } from '@/store/gateApi';
 import { useAppDispatch } from '@/store/hooks';
+import { sessionThunks } from '@/store/sessionThunks';
 import { showToast } from '@/store/toastSlice';
 import { Sheet } from './Sheet';
 
@@ -30,9 +30,8 @@ function formatSubject(sessions: ActiveSession[]): string {
 
 function VoidForm({ sessions, onVoided }: VoidFormProps): ReactElement {
   const dispatch = useAppDispatch();
-  const [voidSessions] = gateApi.useVoidSessionsMutation();
   const form = useForm(voidSchema, { reason: '' }, async ({ reason }) => {
-    await voidSessions({ sessionIds: sessions.map(({ id }) => id), reason }).unwrap();
+    await dispatch(sessionThunks.voidSessions({ sessionIds: sessions.map(({ id }) => id), reason }));
     onVoided();
     dispatch(showToast({ tone: 'success', title: `${formatSubject(sessions)} voided` }));
   });
