@@ -7,6 +7,8 @@ jest.mock('@/components/layout/Screen', () => ({
   Screen: jest.fn(jest.requireActual('@/components/layout/Screen').Screen),
 }));
 
+const listRenderedTitles = () => [...new Set(Screen.mock.calls.map(([{ header }]) => header.props.title))];
+
 let dependencies;
 
 beforeEach(async () => {
@@ -23,7 +25,7 @@ it('renders no other tab for a keystroke on Entry', async () => {
 
   await fillFields({ 'Plate number': 'B 123' });
 
-  expect(new Set(Screen.mock.calls.map(([{ header }]) => header.props.title))).toEqual(new Set(['Entry']));
+  expect(listRenderedTitles()).toEqual(['Entry']);
 });
 
 it('refetches no hidden tab after an entry', async () => {
@@ -34,4 +36,12 @@ it('refetches no hidden tab after an entry', async () => {
 
   expect(listLatestExits).not.toHaveBeenCalled();
   expect(listFinishedBefore).not.toHaveBeenCalled();
+});
+
+it('renders no other tab for an entry and its ticket', async () => {
+  Screen.mockClear();
+
+  await pressControls('Save', 'Done');
+
+  expect(listRenderedTitles()).toEqual(['Entry', 'Ticket']);
 });
