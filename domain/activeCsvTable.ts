@@ -60,15 +60,14 @@ export function readActiveCsvTable(fileText: string): ActiveCsvRecord[] {
       rowNumber += 1;
       // A stray quote would silently join the rows after it into one cell.
       if (errors[0]) throw new AppError('malformedCsv', `Row ${rowNumber}: ${errors[0].message}`, { rowNumber });
-      if (rowNumber <= header.rowNumber || cells.every((cell) => cell.trim() === '')) return;
+      const values = columnIndexes.map((index) => cells[index]?.trim());
+      if (rowNumber <= header.rowNumber || !values.some(Boolean)) return;
       if (records.length === MAX_ROW_COUNT) {
         throw new AppError('fileTooLarge', `rowCount exceeds ${MAX_ROW_COUNT}`, {
           limit: `${formatNumber(MAX_ROW_COUNT)} rows`,
         });
       }
-      const [ticketCode = '', plate = '', vehicleType = '', entryAt = ''] = columnIndexes.map((index) =>
-        cells[index]?.trim(),
-      );
+      const [ticketCode = '', plate = '', vehicleType = '', entryAt = ''] = values;
       records.push({ rowNumber, ticketCode, plate, vehicleType, entryAt });
     },
   });

@@ -50,6 +50,10 @@ it('reads a file without a ticketCode column', () => {
   ]);
 });
 
+it('ignores a row that has text only in an extra column', () => {
+  expect(parseActiveCsv('No,plate,vehicleType,entryAt\n1,,,', { now })).toEqual({ rows: [], skippedRows: [] });
+});
+
 it('skips each bad row with its number and cause', () => {
   const rowsWithReasons = [
     [',B1234XY,motorcycle,2027-01-14 08:00', 'repeatedPlate'],
