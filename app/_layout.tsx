@@ -7,14 +7,14 @@ import { Provider as StoreProvider } from 'react-redux';
 import { StartupGate } from '@/components/layout/StartupGate';
 import { ThemeProvider } from '@/components/layout/ThemeProvider';
 import { useDependencies } from '@/context/DependenciesContext';
-import { selectAccount } from '@/store/accountSlice';
+import { selectCurrentUserOrNull } from '@/store/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 import { createAppStore } from '@/store/store';
 
 void preventAutoHideAsync();
 
 function RootStack(): ReactElement {
-  const isSignedIn = useAppSelector((state) => Boolean(selectAccount(state)?.currentUser));
+  const isSignedIn = useAppSelector((state) => selectCurrentUserOrNull(state) !== null);
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
       <Stack.Protected guard={isSignedIn}>

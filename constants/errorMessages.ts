@@ -1,3 +1,4 @@
+import { BACKUP_FORMAT_VERSION } from '@/domain/backup/format';
 import { type ErrorCode, type ErrorDetails, toAppError } from '@/domain/errors';
 
 interface ErrorText {
@@ -60,7 +61,7 @@ const ERROR_TEXTS: Record<ErrorCode, ErrorText | ((details: ErrorDetails) => Err
   backupTruncated: { title: 'This backup is cut off', message: 'Its end is missing. Copy it to this phone again.' },
   backupVersionUnsupported: ({ version }) => ({
     title: 'This backup has another format',
-    message: `Its formatVersion is ${version}, and this version of Palang reads 1.`,
+    message: `Its formatVersion is ${version}, and this version of Palang reads ${BACKUP_FORMAT_VERSION}.`,
   }),
   backupSectionMissing: ({ section }) => ({ title: 'This backup is incomplete', message: `It has no ${section}.` }),
   backupFieldInvalid: ({ path }) => ({

@@ -3,12 +3,12 @@ import { dataApi } from '@/store/dataApi';
 import { type InlineAction, useInlineAction } from './useInlineAction';
 import { useProgress } from './useProgress';
 
-export interface Backup extends InlineAction<'save' | 'share'> {
+export interface BackupAction extends InlineAction<'save' | 'share'> {
   fraction: number | null;
   savedFileName: string | null;
 }
 
-export function useBackup(): Backup {
+export function useBackup(): BackupAction {
   const [saveBackup] = dataApi.useSaveBackupMutation();
   const [shareBackup] = dataApi.useShareBackupMutation();
   const { fraction, trackProgress } = useProgress();

@@ -6,11 +6,11 @@ import type { Dependencies } from './dependencies';
  */
 export async function eraseDeletedData(
   { repo, fileSystem }: Dependencies,
-  { shrinksFile }: { shrinksFile: boolean },
+  { shouldVacuum }: { shouldVacuum: boolean },
 ): Promise<void> {
   const results = await Promise.allSettled([
     fileSystem.clearCachedFiles(),
-    shrinksFile && repo.bulk.vacuumDatabase(),
+    shouldVacuum && repo.bulk.vacuumDatabase(),
     repo.bulk.truncateLog(),
   ]);
   for (const result of results) {

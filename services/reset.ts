@@ -33,6 +33,6 @@ export async function resetData(
       await clearStoredUserId(dependencies);
     }
   });
-  await eraseDeletedData(dependencies, { shrinksFile: true });
+  await eraseDeletedData(dependencies, { shouldVacuum: true });
   return loadAccount(dependencies, currentUser.id);
 }

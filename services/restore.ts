@@ -95,7 +95,7 @@ export async function restoreBackup(
     // Before the commit, so that a stored id can never sign in to the restored data.
     await clearStoredUserId(dependencies);
   });
-  await eraseDeletedData(dependencies, { shrinksFile: false });
+  await eraseDeletedData(dependencies, { shouldVacuum: false });
   return loadAccount(dependencies, null);
 }
 

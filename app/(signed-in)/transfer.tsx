@@ -9,7 +9,6 @@ import { ImportSummary } from '@/components/lists/ImportSummary';
 import { ListRow } from '@/components/lists/ListRow';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Sheet } from '@/components/sheets/Sheet';
-import { AppText } from '@/components/text/AppText';
 import { HelpText } from '@/components/text/HelpText';
 import { getErrorText } from '@/constants/errorMessages';
 import type { ActiveCsv } from '@/domain/activeCsv';
@@ -65,10 +64,7 @@ export default function TransferScreen(): ReactElement {
       {isAdmin && <HelpText>A spreadsheet works too, with the columns plate, vehicleType and entryAt.</HelpText>}
 
       {step.kind === 'dateOrder' && (
-        <Sheet title={getErrorText(step.error).title} onClose={cancelImport}>
-          <AppText color="textMuted" align="center">
-            {getErrorText(step.error).message}
-          </AppText>
+        <Sheet {...getErrorText(step.error)} onClose={cancelImport}>
           <Card>
             <ListRow
               title="Day first"

@@ -1,16 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
-import type { Backup } from '@/hooks/useBackup';
+import type { ReactElement } from 'react';
+import type { BackupAction } from '@/hooks/useBackup';
 import { ErrorNotice } from './ErrorNotice';
 import { Notice } from './Notice';
 import { ProgressNotice } from './ProgressNotice';
 
-/** A backup's progress or outcome. `children` show until a backup has been saved. */
-export function BackupStatus({ backup, children }: { backup: Backup; children?: ReactNode }): ReactElement {
+interface BackupStatusProps {
+  backup: BackupAction;
+  /** Shown with a Back up link until a backup has been saved. */
+  warning?: { title: string; message: string };
+}
+
+/** A backup's progress or outcome. */
+export function BackupStatus({ backup, warning }: BackupStatusProps): ReactElement {
   if (backup.isPending) return <ProgressNotice label="Writing the backup" fraction={backup.fraction} />;
   return (
     <>
       {backup.savedFileName === null ? (
-        children
+        warning && (
+          <Notice tone="warning" {...warning} action={{ label: 'Back up', onPress: () => backup.run('save') }} />
+        )
       ) : (
         <Notice
           tone="success"

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { PillButton } from '@/components/buttons/PillButton';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
-import { AppText } from '@/components/text/AppText';
 import { useInlineAction } from '@/hooks/useInlineAction';
 import { Sheet } from './Sheet';
 
@@ -27,10 +26,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   const confirmation = useInlineAction(onConfirm);
   return (
-    <Sheet title={title} isLocked={confirmation.isPending} onClose={onClose}>
-      <AppText color="textMuted" align="center">
-        {message}
-      </AppText>
+    <Sheet title={title} message={message} isLocked={confirmation.isPending} onClose={onClose}>
       <ErrorNotice error={confirmation.error} />
       <PillButton
         variant={variant}

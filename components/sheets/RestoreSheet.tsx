@@ -15,7 +15,9 @@ import { useAppDispatch } from '@/store/hooks';
 import { showToast } from '@/store/toastSlice';
 import { Sheet } from './Sheet';
 
-function formatCounts({ siteCount, sessionCount }: RestorePreview['backupCounts']): string {
+const NEWER_RECORDS_WARNING = { title: 'Newer records will be lost', message: 'Save a backup of this phone first.' };
+
+function formatRecordCounts({ siteCount, sessionCount }: RestorePreview['backupCounts']): string {
   return siteCount === 0 ? 'Nothing yet' : `${formatCount(siteCount, 'site')} · ${formatCount(sessionCount, 'ticket')}`;
 }
 
@@ -37,8 +39,8 @@ export function RestoreSheet({ preview, onClose }: { preview: RestorePreview; on
     >
       <Card>
         <DetailRow label="Backup from" value={formatDateTime(exportedAt)} />
-        <DetailRow label="In the backup" value={formatCounts(backupCounts)} />
-        <DetailRow label="On this phone" value={formatCounts(phoneCounts)} />
+        <DetailRow label="In the backup" value={formatRecordCounts(backupCounts)} />
+        <DetailRow label="On this phone" value={formatRecordCounts(phoneCounts)} />
       </Card>
       {removedSiteNames.length > 0 && (
         <Notice
@@ -50,16 +52,7 @@ export function RestoreSheet({ preview, onClose }: { preview: RestorePreview; on
       {restore.isPending ? (
         <ProgressNotice label="Restoring" fraction={fraction} />
       ) : (
-        <BackupStatus backup={backup}>
-          {hasNewerRecords && (
-            <Notice
-              tone="warning"
-              title="Newer records will be lost"
-              message="Save a backup of this phone first."
-              action={{ label: 'Back up', onPress: () => backup.run('save') }}
-            />
-          )}
-        </BackupStatus>
+        <BackupStatus backup={backup} warning={hasNewerRecords ? NEWER_RECORDS_WARNING : undefined} />
       )}
       <TypedConfirmation word="RESTORE" buttonLabel="Restore" action={restore} isDisabled={backup.isPending} />
     </Sheet>

@@ -16,6 +16,7 @@ const ANIMATION_CONFIG = { duration: ANIMATION_MS };
 
 interface SheetProps {
   title: string;
+  message?: string;
   onClose(): void;
   /** Blocks every way of closing the sheet, while its action is running. */
   isLocked?: boolean;
@@ -33,7 +34,7 @@ function LockedBackdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 /** Open for as long as it is mounted. */
-export function Sheet({ title, onClose, isLocked, children }: SheetProps): ReactElement {
+export function Sheet({ title, message, onClose, isLocked, children }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
 
@@ -60,6 +61,11 @@ export function Sheet({ title, onClose, isLocked, children }: SheetProps): React
           <AppText role="heading" size="heading" font="bold" align="center">
             {title}
           </AppText>
+          {message !== undefined && (
+            <AppText color="textMuted" align="center">
+              {message}
+            </AppText>
+          )}
           <IsInSheetContext value>{children}</IsInSheetContext>
         </BottomSheetScrollView>
       </BottomSheet>

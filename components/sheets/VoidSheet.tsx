@@ -6,7 +6,6 @@ import { ErrorNotice } from '@/components/feedback/ErrorNotice';
 import { TextField } from '@/components/inputs/TextField';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { Row } from '@/components/layout/Row';
-import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
 import { formatCount } from '@/domain/format';
 import { type ActiveSession, voidSchema } from '@/domain/session';
@@ -38,9 +37,6 @@ function VoidForm({ sessions, onVoided }: VoidFormProps): ReactElement {
 
   return (
     <>
-      <AppText color="textMuted" align="center">
-        No fee is charged, and the record stays in History. This cannot be undone.
-      </AppText>
       <Row gap={SPACING.small} style={layoutStyles.wrap}>
         {COMMON_REASONS.map((reason) => (
           <FilterPill
@@ -62,7 +58,11 @@ function VoidForm({ sessions, onVoided }: VoidFormProps): ReactElement {
 
 export function VoidSheet({ onClose, ...formProps }: VoidFormProps & { onClose(): void }): ReactElement {
   return (
-    <Sheet title={`Void ${formatSubject(formProps.sessions)}?`} onClose={onClose}>
+    <Sheet
+      title={`Void ${formatSubject(formProps.sessions)}?`}
+      message="No fee is charged, and the record stays in History. This cannot be undone."
+      onClose={onClose}
+    >
       <VoidForm {...formProps} />
     </Sheet>
   );

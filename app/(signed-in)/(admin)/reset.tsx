@@ -2,14 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/cards/Card';
 import { BackupStatus } from '@/components/feedback/BackupStatus';
-import { Notice } from '@/components/feedback/Notice';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { TypedConfirmation } from '@/components/forms/TypedConfirmation';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { RadioRow } from '@/components/lists/RadioRow';
 import { Sheet } from '@/components/sheets/Sheet';
-import { AppText } from '@/components/text/AppText';
 import { HelpText } from '@/components/text/HelpText';
 import { SectionLabel } from '@/components/text/SectionLabel';
 import type { RecordCounts } from '@/database/bulkQueries';
@@ -24,7 +22,7 @@ import { dataApi } from '@/store/dataApi';
 import { useAppDispatch } from '@/store/hooks';
 import { showToast } from '@/store/toastSlice';
 
-function formatConsequence(scope: ResetInput['scope'], counts: RecordCounts): string {
+function formatDeletionSummary(scope: ResetInput['scope'], counts: RecordCounts): string {
   const tickets = `This deletes ${formatCount(counts.sessionCount, 'ticket')}, ${formatNumber(counts.activeCount)} of them still parked`;
   if (scope === 'sessions') return `${tickets}.`;
   return `${tickets}, along with ${formatCount(counts.siteCount, 'site')} and ${formatCount(counts.userCount, 'user')}.`;
@@ -58,14 +56,10 @@ export default function ResetScreen(): ReactElement {
         />
       }
     >
-      <BackupStatus backup={backup}>
-        <Notice
-          tone="warning"
-          title="Save a backup first"
-          message="Only a backup can bring deleted records back."
-          action={{ label: 'Back up', onPress: () => backup.run('save') }}
-        />
-      </BackupStatus>
+      <BackupStatus
+        backup={backup}
+        warning={{ title: 'Save a backup first', message: 'Only a backup can bring deleted records back.' }}
+      />
       <SectionLabel>What to delete at every site</SectionLabel>
       <Card>
         <RadioRow
@@ -84,13 +78,15 @@ export default function ResetScreen(): ReactElement {
         />
       </Card>
       <QueryContent isInline query={query} skeletonHeights={[20]}>
-        {(counts) => <HelpText>{formatConsequence(scope, counts)}</HelpText>}
+        {(counts) => <HelpText>{formatDeletionSummary(scope, counts)}</HelpText>}
       </QueryContent>
       {isSheetOpen && query.data && (
-        <Sheet title={`${actionLabel}?`} isLocked={reset.isPending} onClose={() => setIsSheetOpen(false)}>
-          <AppText color="textMuted" align="center">
-            {formatConsequence(scope, query.data)}
-          </AppText>
+        <Sheet
+          title={`${actionLabel}?`}
+          message={formatDeletionSummary(scope, query.data)}
+          isLocked={reset.isPending}
+          onClose={() => setIsSheetOpen(false)}
+        >
           <TypedConfirmation word="RESET" buttonLabel="Reset" action={reset} />
         </Sheet>
       )}
